@@ -1,0 +1,7 @@
+import {distance} from 'geokdbush';
+import type {Position} from './Position';
+
+/** Returns the haversine distance between two positions. */
+export function getDistanceKm(from: Position, to: Position): number {
+  return distance(from.lon, from.lat, to.lon, to.lat);
+}

@@ -1,0 +1,62 @@
+import type {Locale, ServiceSchedule} from '../dataset/datasetSchema';
+import {forEachInBatches} from '../dataset/forEachInBatches';
+import type {LocaleDirectory} from '../dataset/LocaleDirectory';
+import {createSchedulePredicate} from './findNextService';
+import type {ServiceFilter} from './serviceFilter';
+
+const INDEX_BATCH_SIZE = 1000;
+
+interface ScheduleGroup {
+  schedule: ServiceSchedule;
+  localeIndexes: number[];
+}
+
+/**
+ * The distinct schedules of each timezone, with the locales that hold them.
+ * Most locales share their service times, so a filter is evaluated once per group and loads no locale record.
+ */
+export type ScheduleIndex = {timezone: string; groups: ScheduleGroup[]}[];
+
+export type LocalePredicate = (localeIndex: number) => boolean;
+
+/** Returns a key over the fields that a ServiceFilter can test. */
+function getGroupKey({dayOfWeek, startTime, language, secondLanguage = '', audience}: ServiceSchedule): string {
+  return `${dayOfWeek}\n${startTime}\n${language}\n${secondLanguage}\n${audience}`;
+}
+
+export async function buildScheduleIndex(locales: readonly Locale[]): Promise<ScheduleIndex> {
+  const groupsByTimezone = new Map<string, Map<string, ScheduleGroup>>();
+
+  const addLocale = (locale: Locale, localeIndex: number) => {
+    const groups = groupsByTimezone.get(locale.timezone) ?? new Map<string, ScheduleGroup>();
+    groupsByTimezone.set(locale.timezone, groups);
+    for (const schedule of locale.schedules) {
+      const key = getGroupKey(schedule);
+      const group = groups.get(key) ?? {schedule, localeIndexes: []};
+      groups.set(key, group);
+      group.localeIndexes.push(localeIndex);
+    }
+  };
+  await forEachInBatches(locales, addLocale, INDEX_BATCH_SIZE);
+
+  return [...groupsByTimezone].map(([timezone, groups]) => ({timezone, groups: [...groups.values()]}));
+}
+
+/** Returns a predicate that tests whether a locale has an upcoming service that matches filter. */
+export function createLocalePredicate(
+  directory: LocaleDirectory,
+  filter: ServiceFilter,
+  nowMs: number,
+): LocalePredicate {
+  const matchFlags = new Uint8Array(directory.summary.localeCount);
+
+  for (const {timezone, groups} of directory.getScheduleIndex()) {
+    const isMatch = createSchedulePredicate(filter, timezone, nowMs, directory.timezoneRules);
+    for (const group of groups.filter(({schedule}) => isMatch(schedule))) {
+      for (const localeIndex of group.localeIndexes) {
+        matchFlags[localeIndex] = 1;
+      }
+    }
+  }
+  return localeIndex => matchFlags[localeIndex] === 1;
+}
