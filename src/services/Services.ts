@@ -1,0 +1,30 @@
+import type {ComponentType} from 'react';
+import type {AppearanceController} from './AppearanceController';
+import type {CalendarWriter} from './CalendarWriter';
+import type {DatasetHost} from './DatasetHost';
+import type {DatePickerProps} from './DatePickerProps';
+import type {Device} from './Device';
+import type {Diagnostics} from './Diagnostics';
+import type {ExternalApps} from './ExternalApps';
+import type {StorageProvider} from './KeyValueStore';
+import type {LocationProvider} from './LocationProvider';
+import type {MapSurfaceProps} from './MapSurfaceProps';
+import type {Notifier} from './Notifier';
+
+/** Everything the app needs from the phone. An entry point passes one implementation to App. */
+export interface Services {
+  appearance: AppearanceController;
+  calendar: CalendarWriter;
+  datasetHost: DatasetHost;
+  device: Device;
+  diagnostics: Diagnostics;
+  externalApps: ExternalApps;
+  location: LocationProvider;
+  notifier: Notifier;
+  storage: StorageProvider;
+  /** Returns the lowercase hexadecimal SHA-256 of text's UTF-8 encoding. */
+  computeSha256: (text: string) => Promise<string>;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Undefined in an Android build with no Google Maps key, where mounting a map crashes the process. */
+  MapSurface: ComponentType<MapSurfaceProps> | undefined;
+}
