@@ -1,0 +1,5 @@
+export interface ArtworkFile {
+  /** Relative to the project root. */
+  path: string;
+  content: Buffer | string;
+}
