@@ -1,0 +1,18 @@
+/** Tests whether at most one insertion, deletion, substitution or adjacent transposition turns first into second. */
+export function isWithinOneEdit(first: string, second: string): boolean {
+  if (Math.abs(first.length - second.length) > 1) {
+    return false;
+  }
+
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) {
+    index += 1;
+  }
+  const isTransposition = first[index] === second[index + 1] && first[index + 1] === second[index];
+  return (
+    first.slice(index + 1) === second.slice(index + 1) ||
+    first.slice(index + 1) === second.slice(index) ||
+    first.slice(index) === second.slice(index + 1) ||
+    (isTransposition && first.slice(index + 2) === second.slice(index + 2))
+  );
+}

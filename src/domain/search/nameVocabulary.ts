@@ -1,0 +1,58 @@
+export const ABBREVIATIONS: ReadonlyMap<string, string> = new Map(
+  Object.entries({
+    ave: 'avenue',
+    bgy: 'barangay',
+    brgy: 'barangay',
+    dist: 'district',
+    ext: 'extension',
+    ft: 'fort',
+    gen: 'general',
+    gov: 'governor',
+    hda: 'hacienda',
+    heneral: 'general',
+    hts: 'heights',
+    mt: 'mount',
+    mtn: 'mountain',
+    occ: 'occidental',
+    pob: 'poblacion',
+    pres: 'president',
+    proj: 'project',
+    prov: 'province',
+    pto: 'puerto',
+    rd: 'road',
+    sen: 'senator',
+    sn: 'san',
+    st: 'saint',
+    sta: 'santa',
+    ste: 'sainte',
+    sto: 'santo',
+    subd: 'subdivision',
+    univ: 'university',
+  }),
+);
+
+export const ROMAN_NUMERALS: ReadonlyMap<string, string> = new Map(
+  ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'].map((numeral, index) => [numeral, String(index + 1)]),
+);
+
+/** Terms that state the kind of a place or a locale, and that people add or omit freely. GWS is group worship service. */
+export const DESIGNATOR_TERMS: ReadonlySet<string> = new Set([
+  'barangay',
+  'chapel',
+  'city',
+  'county',
+  'department',
+  'extension',
+  'gws',
+  'inc',
+  'kapilya',
+  'locale',
+  'lokal',
+  'lungsod',
+  'ng',
+  'of',
+  'prefecture',
+  'province',
+  'region',
+  'state',
+]);

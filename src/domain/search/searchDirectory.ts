@@ -1,0 +1,93 @@
+import {around} from 'geokdbush';
+import type {Locale} from '../dataset/datasetSchema';
+import type {LocaleDirectory} from '../dataset/LocaleDirectory';
+import {getDistanceKm} from '../geo/getDistanceKm';
+import type {Position} from '../geo/Position';
+import {getIndexedPlace, type SearchIndex} from './buildSearchIndex';
+import {MATCH_TIER} from './matchNames';
+import type {Place} from './Place';
+import {scoreRecords} from './scoreRecords';
+import {sortByNumber} from './sortByNumber';
+import {tokenizeText} from './tokenizeText';
+
+const MAX_PLACE_COUNT = 8;
+const MAX_LOCALE_COUNT = 50;
+/** No name, city, region and country have more words together. */
+const MAX_QUERY_WORD_COUNT = 16;
+
+export interface SearchResults {
+  places: Place[];
+  locales: Locale[];
+  /** The number of matching locales, including those beyond the limit. */
+  totalLocaleCount: number;
+}
+
+/** Record indexes by score. */
+type TieGroups = Map<number, number[]>;
+
+/** Returns up to maxCount items, best score first. selectItems orders the records that share a score. */
+function selectBest<Item>(
+  groups: TieGroups,
+  maxCount: number,
+  selectItems: (recordIndexes: number[], count: number) => Item[],
+): Item[] {
+  const items: Item[] = [];
+  for (const [, recordIndexes] of sortByNumber([...groups], ([score]) => score)) {
+    const remainingCount = maxCount - items.length;
+    if (remainingCount > 0) {
+      items.push(...selectItems(recordIndexes, remainingCount).slice(0, remainingCount));
+    }
+  }
+  return items;
+}
+
+function orderPlaces(index: SearchIndex, recordIndexes: number[], origin: Position | undefined): Place[] {
+  const places = recordIndexes.flatMap(recordIndex => getIndexedPlace(index, recordIndex)?.place ?? []);
+  return sortByNumber(places, place => (origin ? getDistanceKm(origin, place.center) : -place.localeCount));
+}
+
+function orderLocales(directory: LocaleDirectory, localeIndexes: number[], origin: Position, count: number): number[] {
+  if (localeIndexes.length <= MAX_LOCALE_COUNT) {
+    return sortByNumber(localeIndexes, localeIndex => getDistanceKm(origin, directory.getPosition(localeIndex)));
+  }
+  // The spatial index finds the nearest of thousands of ties without measuring each.
+  const candidates = new Set(localeIndexes);
+  return around(directory.getSpatialIndex(), origin.lon, origin.lat, count, Infinity, index => candidates.has(index));
+}
+
+/** Ranks exact, prefix, word and then one-typo matches; names before cities; ties by distance from origin. */
+export function searchDirectory(
+  directory: LocaleDirectory,
+  query: string,
+  origin: Position | undefined,
+): SearchResults {
+  const tokens = tokenizeText(query);
+  if (tokens.length === 0 || tokens.length > MAX_QUERY_WORD_COUNT) {
+    return {places: [], locales: [], totalLocaleCount: 0};
+  }
+
+  const index = directory.getSearchIndex();
+  const localeGroups: TieGroups = new Map();
+  const placeGroups: TieGroups = new Map();
+  scoreRecords(index, tokens).forEach((score, recordIndex) => {
+    const groups = recordIndex < index.localeCount ? localeGroups : placeGroups;
+    const group = groups.get(score);
+    if (group) {
+      group.push(recordIndex);
+    } else {
+      groups.set(score, [recordIndex]);
+    }
+  });
+
+  // Places are listed above locales, where a one-typo place would displace an exact match.
+  const hasExactMatch = localeGroups.has(MATCH_TIER.exact) || placeGroups.has(MATCH_TIER.exact);
+  const listedPlaceGroups = new Map([...placeGroups].filter(([score]) => !hasExactMatch || score < MATCH_TIER.typo));
+  const localeIndexes = selectBest(localeGroups, MAX_LOCALE_COUNT, (ties, count) =>
+    origin ? orderLocales(directory, ties, origin, count) : ties,
+  );
+  return {
+    places: selectBest(listedPlaceGroups, MAX_PLACE_COUNT, ties => orderPlaces(index, ties, origin)),
+    locales: localeIndexes.map(localeIndex => directory.getLocale(localeIndex)),
+    totalLocaleCount: [...localeGroups.values()].reduce((count, group) => count + group.length, 0),
+  };
+}
