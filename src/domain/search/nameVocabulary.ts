@@ -1,8 +1,11 @@
+/** Short and variant spellings in place names, with the term that each stands for. */
 export const ABBREVIATIONS: ReadonlyMap<string, string> = new Map(
   Object.entries({
     ave: 'avenue',
     bgy: 'barangay',
     brgy: 'barangay',
+    ctiy: 'city',
+    cty: 'city',
     dist: 'district',
     ext: 'extension',
     ft: 'fort',

@@ -1,5 +1,5 @@
 import {getIndexedPlace, type SearchIndex} from './buildSearchIndex';
-import {keepBestScore, MATCH_TIER, matchNames, type RecordScores} from './matchNames';
+import {keepBestScore, MATCH_TIER, matchCompleteWords, matchNames, type RecordScores} from './matchNames';
 import {joinTerms, removeDesignators} from './searchKeys';
 import type {Token} from './tokenizeText';
 import {getWorldPlaceNames} from './worldPlaceNames';
@@ -46,18 +46,18 @@ function addScatteredMatches(scores: RecordScores, index: SearchIndex, tokens: r
   });
 }
 
+function hasExactPlace(index: SearchIndex, tokens: readonly Token[]): boolean {
+  return [...matchCompleteWords(index.names, tokens)].some(
+    ([recordIndex, tier]) => recordIndex >= index.localeCount && tier === MATCH_TIER.exact,
+  );
+}
+
 function scoreTokens(index: SearchIndex, tokens: readonly Token[], allowsTypo: boolean): RecordScores {
   const scores = addPlaceMembers(index, matchNames(index.names, tokens, allowsTypo), false);
-  if (tokens.length > 1) {
+  if (tokens.length > 1 && !hasExactPlace(index, tokens)) {
     addScatteredMatches(scores, index, tokens, allowsTypo);
   }
   return scores;
-}
-
-function hasExactPlace(index: SearchIndex, scores: RecordScores): boolean {
-  return [...scores.keys()].some(
-    recordIndex => recordIndex >= index.localeCount && scores.get(recordIndex) === MATCH_TIER.exact,
-  );
 }
 
 /** Scores every locale and place that matches tokens. The integer part of a score is its MATCH_TIER. */
@@ -68,7 +68,7 @@ export function scoreRecords(index: SearchIndex, tokens: readonly Token[]): Reco
   const scores = scoreTokens(index, tokens, allowsTypo);
 
   // "Taipei City" also finds Taipei, one tier lower. "Quezon City" names a place, so it does not find Quezon.
-  if (baseTokens.length < tokens.length && !hasExactPlace(index, scores)) {
+  if (baseTokens.length < tokens.length && !hasExactPlace(index, tokens)) {
     scoreTokens(index, baseTokens, allowsTypo).forEach((score, recordIndex) =>
       keepBestScore(scores, recordIndex, score + 1),
     );

@@ -79,9 +79,9 @@ export function searchDirectory(
     }
   });
 
-  // Places are listed above locales, where a one-typo place would displace an exact match.
-  const hasExactMatch = localeGroups.has(MATCH_TIER.exact) || placeGroups.has(MATCH_TIER.exact);
-  const listedPlaceGroups = new Map([...placeGroups].filter(([score]) => !hasExactMatch || score < MATCH_TIER.typo));
+  // Places are listed above locales, where a one-typo place would displace a name that was typed correctly.
+  const hasNameMatch = Math.min(...localeGroups.keys(), ...placeGroups.keys()) <= MATCH_TIER.prefix;
+  const listedPlaceGroups = new Map([...placeGroups].filter(([score]) => !hasNameMatch || score < MATCH_TIER.typo));
   const localeIndexes = selectBest(localeGroups, MAX_LOCALE_COUNT, (ties, count) =>
     origin ? orderLocales(directory, ties, origin, count) : ties,
   );

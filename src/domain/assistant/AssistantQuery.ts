@@ -1,0 +1,38 @@
+import type {Audience} from '../dataset/datasetSchema';
+
+/** nearest and services order locales by distance; next, earliest and latest by time. schedule lists a week. */
+export type Intent = 'nearest' | 'services' | 'next' | 'earliest' | 'latest' | 'schedule';
+
+export type DayPeriod = 'dawn' | 'morning' | 'noon' | 'afternoon' | 'evening';
+
+export type DayConstraint = {kind: 'relative'; dayOffset: 0 | 1 | 2} | {kind: 'weekly'; daysOfWeek: readonly number[]};
+
+/** after and before exclude the stated time. from and until include it. */
+export type TimeRelation = 'at' | 'around' | 'after' | 'from' | 'before' | 'until';
+
+export type TimeConstraint =
+  | {kind: 'period'; period: DayPeriod}
+  | {kind: 'clock'; relation: TimeRelation; minuteOfDay: number}
+  | {kind: 'range'; min: number; max: number};
+
+export type QueryLocation =
+  | {kind: 'device'}
+  /** isVicinity is true for "near X", which also covers locales outside X. */
+  | {kind: 'place'; name: string; placeId: string; isVicinity: boolean}
+  /** One locale, or all that share a name. */
+  | {kind: 'locales'; name: string; localeIds: readonly string[]; isVicinity: boolean}
+  | {kind: 'unlisted'; name: string};
+
+export interface ServiceConstraints {
+  /** Keys of LANGUAGE_PHRASES. A service matches when it has any of them. */
+  languages?: readonly string[];
+  audience?: Audience;
+  day?: DayConstraint;
+  time?: TimeConstraint;
+}
+
+/** A parsed question. Plain JSON that stays valid across a dataset refresh. */
+export interface AssistantQuery extends ServiceConstraints {
+  intent: Intent;
+  location: QueryLocation;
+}
