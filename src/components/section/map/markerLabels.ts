@@ -1,0 +1,7 @@
+import {formatNumber} from '../../../domain/geo/formatDistance';
+
+export const USER_POSITION_LABEL = 'Your location';
+
+export function getClusterLabel(localeCount: number): string {
+  return `Group of ${formatNumber(localeCount)} locales`;
+}
