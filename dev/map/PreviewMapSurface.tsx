@@ -1,0 +1,23 @@
+import {ViewportContainer} from '../../src/components/section/map/ViewportContainer';
+import {getCameraForBounds} from '../../src/domain/map/getCameraForBounds';
+import type {MapSurfaceProps} from '../../src/services/MapSurfaceProps';
+import {setCamera} from './leafletCamera';
+import {MapContainer} from './MapContainer';
+import {MapContent} from './MapContent';
+
+/** Stands in for the phone's map in the browser: Natural Earth land, the dataset's names and the app's own markers. */
+export function PreviewMapSurface(props: MapSurfaceProps) {
+  const {pins, cameraBounds, overlayInsets} = props;
+
+  return (
+    <ViewportContainer overlayInsets={overlayInsets}>
+      {viewport => (
+        <MapContainer
+          onCreate={map => setCamera(map, getCameraForBounds(cameraBounds, viewport, pins), overlayInsets, false)}
+        >
+          {map => <MapContent {...props} map={map} viewport={viewport} />}
+        </MapContainer>
+      )}
+    </ViewportContainer>
+  );
+}

@@ -1,0 +1,68 @@
+import {bounds, point, type Bounds, type Map as LeafletMap, type Point} from 'leaflet';
+import type {Position} from '../../src/domain/geo/Position';
+import {wrapLongitude} from '../../src/domain/map/wrapLongitude';
+import type {MapSurfaceProps} from '../../src/services/MapSurfaceProps';
+import type {PlaceName, PlaceType} from './listPlaceNames';
+import type {VisibleMarker} from './listVisibleMarkers';
+
+export interface Label extends PlaceName {
+  /** In pixels from the map's top left corner. */
+  box: Bounds;
+}
+
+/** characterWidth is an upper estimate for the type's font in map.css. */
+const LABEL_RULES: Record<PlaceType, {minZoom: number; maxZoom: number; characterWidth: number}> = {
+  country: {minZoom: 0, maxZoom: 5, characterWidth: 8.5},
+  city: {minZoom: 4, maxZoom: 16, characterWidth: 7.2},
+  locale: {minZoom: 12, maxZoom: Infinity, characterWidth: 6.2},
+};
+
+const LABEL_HEIGHT = 16;
+const LABEL_SPACING = point(14, 14);
+const MAX_LABEL_COUNT = 18;
+/** Vertical offsets to try, in order: on the position, below a pin, then below and above a cluster. */
+const OFFSETS_Y = [0, 11, 26, -26, 44, -44];
+
+function createBox(center: Point, width: number, height: number): Bounds {
+  return bounds(center.subtract([width / 2, height / 2]), center.add([width / 2, height / 2]));
+}
+
+/** Returns the first of placeNames that fit in the uncovered area without touching a marker or one another. */
+export function layOutLabels(
+  map: LeafletMap,
+  placeNames: PlaceName[],
+  markers: VisibleMarker[],
+  overlayInsets: MapSurfaceProps['overlayInsets'],
+): Label[] {
+  const zoom = map.getZoom();
+  const centerLon = map.getCenter().lng;
+  const getPoint = ({lat, lon}: Position) => map.latLngToContainerPoint([lat, wrapLongitude(lon, centerLon)]);
+  const area = bounds([0, overlayInsets.top], map.getSize().subtract([0, overlayInsets.bottom]));
+  const occupiedBoxes = markers.map(({position, metrics: {size, anchorY}}) =>
+    createBox(getPoint(position).add([0, (0.5 - anchorY) * size]), size, size),
+  );
+
+  function findFreeBox({type, text, position}: PlaceName): Bounds | undefined {
+    const {minZoom, maxZoom, characterWidth} = LABEL_RULES[type];
+    if (zoom < minZoom || zoom >= maxZoom || !area.contains(getPoint(position))) {
+      return undefined;
+    }
+    const boxes = OFFSETS_Y.map(offsetY =>
+      createBox(getPoint(position).add([0, offsetY]), (text.length + 1) * characterWidth, LABEL_HEIGHT),
+    );
+    return boxes.find(box => area.contains(box) && !occupiedBoxes.some(occupiedBox => occupiedBox.overlaps(box)));
+  }
+
+  const labels: Label[] = [];
+  for (const placeName of placeNames) {
+    const box = findFreeBox(placeName);
+    if (box && labels.every(label => label.text !== placeName.text)) {
+      labels.push({...placeName, box});
+      occupiedBoxes.push(bounds(box.getTopLeft().subtract(LABEL_SPACING), box.getBottomRight().add(LABEL_SPACING)));
+    }
+    if (labels.length === MAX_LABEL_COUNT) {
+      break;
+    }
+  }
+  return labels;
+}
