@@ -1,4 +1,4 @@
-import type {Map as LeafletMap} from 'leaflet';
+import type {LeafletMouseEvent, Map as LeafletMap} from 'leaflet';
 import {useEffect, useMemo} from 'react';
 import {useTheme} from 'styled-components/native';
 import {ClusterBubble} from '../../src/components/section/map/ClusterBubble';
@@ -38,7 +38,11 @@ export function MapContent(props: Props) {
   }, [map, pins, colorScheme]);
 
   useEffect(() => {
-    const handleClick = () => onBackgroundPress();
+    function handleClick({originalEvent}: LeafletMouseEvent) {
+      if (!originalEvent.composedPath().includes(map.getPanes().markerPane)) {
+        onBackgroundPress();
+      }
+    }
     map.on('click', handleClick);
     return () => void map.off('click', handleClick);
   }, [map, onBackgroundPress]);

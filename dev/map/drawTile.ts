@@ -5,8 +5,8 @@ import type {MapColors} from './mapColors';
 
 export const TILE_SIZE = 256;
 
-/** About 1 km, in pixels at zoom 0. */
-const BUILT_UP_RADIUS = 0.0065;
+/** About 1.5 km, in pixels at zoom 0. */
+const BUILT_UP_RADIUS = 0.01;
 const MIN_CITY_ZOOM = 10;
 const GRATICULE_SPACING = 64;
 
@@ -34,20 +34,21 @@ function createShapePath(shapes: Shape[], tile: Coords): Path2D {
 }
 
 /** Natural Earth has nothing to draw at city scale, so the surroundings of each locale stand in for built-up areas. */
-function createBuiltUpPath(pinPoints: Point[], tile: Coords): Path2D {
-  const path = new Path2D();
+function drawBuiltUpAreas(context: CanvasRenderingContext2D, tile: Coords, pinPoints: Point[], color: string) {
   const scale = 2 ** tile.z;
-  const radius = BUILT_UP_RADIUS * scale;
+  const radius = Math.min(BUILT_UP_RADIUS * scale, TILE_SIZE / 2);
 
   for (const pinPoint of pinPoints) {
     const x = pinPoint.x * scale - tile.x * TILE_SIZE;
     const y = pinPoint.y * scale - tile.y * TILE_SIZE;
     if (Math.min(x, y) > -radius && Math.max(x, y) < TILE_SIZE + radius) {
-      path.moveTo(x + radius, y);
-      path.arc(x, y, radius, 0, 2 * Math.PI);
+      const gradient = context.createRadialGradient(x, y, radius / 4, x, y, radius);
+      gradient.addColorStop(0, `${color}B0`);
+      gradient.addColorStop(1, `${color}00`);
+      context.fillStyle = gradient;
+      context.fillRect(x - radius, y - radius, 2 * radius, 2 * radius);
     }
   }
-  return path;
 }
 
 export function drawTile(
@@ -63,8 +64,7 @@ export function drawTile(
 
   if (tile.z >= MIN_CITY_ZOOM) {
     context.clip(landPath);
-    context.fillStyle = colors.builtUpArea;
-    context.fill(createBuiltUpPath(pinPoints, tile));
+    drawBuiltUpAreas(context, tile, pinPoints, colors.builtUpArea);
     context.fillStyle = colors.graticule;
     for (let offset = GRATICULE_SPACING / 2; offset < TILE_SIZE; offset += GRATICULE_SPACING) {
       context.fillRect(offset, 0, 1, TILE_SIZE);

@@ -13,15 +13,22 @@ export interface Label extends PlaceName {
 /** characterWidth is an upper estimate for the type's font in map.css. */
 const LABEL_RULES: Record<PlaceType, {minZoom: number; maxZoom: number; characterWidth: number}> = {
   country: {minZoom: 0, maxZoom: 5, characterWidth: 8.5},
-  city: {minZoom: 4, maxZoom: 16, characterWidth: 7.2},
+  city: {minZoom: 4.5, maxZoom: 16, characterWidth: 7.2},
   locale: {minZoom: 12, maxZoom: Infinity, characterWidth: 6.2},
 };
 
 const LABEL_HEIGHT = 16;
 const LABEL_SPACING = point(14, 14);
 const MAX_LABEL_COUNT = 18;
-/** Vertical offsets to try, in order: on the position, below a pin, then below and above a cluster. */
-const OFFSETS_Y = [0, 11, 26, -26, 44, -44];
+/** Vertical offsets to try, in order: on the position, below a pin, then clear of a cluster. */
+const NEAR_OFFSETS = [0, 11, -11];
+const ALL_OFFSETS = [...NEAR_OFFSETS, 26, -26, 44, -44];
+/** Below this zoom level a large offset would move a name into another province or country. */
+const MIN_ZOOM_FOR_ALL_OFFSETS = 8;
+
+function normalizeName(text: string): string {
+  return text.toLowerCase().replace(/ city$/, '');
+}
 
 function createBox(center: Point, width: number, height: number): Bounds {
   return bounds(center.subtract([width / 2, height / 2]), center.add([width / 2, height / 2]));
@@ -35,6 +42,7 @@ export function layOutLabels(
   overlayInsets: MapSurfaceProps['overlayInsets'],
 ): Label[] {
   const zoom = map.getZoom();
+  const offsets = zoom < MIN_ZOOM_FOR_ALL_OFFSETS ? NEAR_OFFSETS : ALL_OFFSETS;
   const centerLon = map.getCenter().lng;
   const getPoint = ({lat, lon}: Position) => map.latLngToContainerPoint([lat, wrapLongitude(lon, centerLon)]);
   const area = bounds([0, overlayInsets.top], map.getSize().subtract([0, overlayInsets.bottom]));
@@ -47,7 +55,7 @@ export function layOutLabels(
     if (zoom < minZoom || zoom >= maxZoom || !area.contains(getPoint(position))) {
       return undefined;
     }
-    const boxes = OFFSETS_Y.map(offsetY =>
+    const boxes = offsets.map(offsetY =>
       createBox(getPoint(position).add([0, offsetY]), (text.length + 1) * characterWidth, LABEL_HEIGHT),
     );
     return boxes.find(box => area.contains(box) && !occupiedBoxes.some(occupiedBox => occupiedBox.overlaps(box)));
@@ -56,7 +64,7 @@ export function layOutLabels(
   const labels: Label[] = [];
   for (const placeName of placeNames) {
     const box = findFreeBox(placeName);
-    if (box && labels.every(label => label.text !== placeName.text)) {
+    if (box && labels.every(label => normalizeName(label.text) !== normalizeName(placeName.text))) {
       labels.push({...placeName, box});
       occupiedBoxes.push(bounds(box.getTopLeft().subtract(LABEL_SPACING), box.getBottomRight().add(LABEL_SPACING)));
     }

@@ -38,10 +38,15 @@ function groupLocales(
 export function listPlaceNames(directory: LocaleDirectory): PlaceName[] {
   const {localeCount, countryNames} = directory.summary;
   const locales = Array.from({length: localeCount}, (_, localeIndex) => directory.getLocale(localeIndex));
+  // The public directory has postal codes and service times in a few city fields.
+  const localesWithCity = locales.filter(({city}) => !/\d/.test(city));
 
   return [
     ...groupLocales(locales, 'country', ({country}) => ({key: country, text: countryNames[country] ?? country})),
-    ...groupLocales(locales, 'city', ({country, region, city}) => ({key: `${country}/${region}/${city}`, text: city})),
+    ...groupLocales(localesWithCity, 'city', ({country, region, city}) => ({
+      key: `${country}/${region}/${city}`,
+      text: city,
+    })),
     ...groupLocales(locales, 'locale', ({id, name}) => ({key: id, text: name})),
   ];
 }
