@@ -19,8 +19,12 @@ describe('resolveClusterPress', () => {
     expect(pressCluster([0, 0, 11.25], 2)).toEqual({type: 'zoom', camera: {center: {lat: 0, lon: 5.625}, zoom: 5}});
   });
 
-  it('zooms in by one level when the members already fill the viewport', () => {
-    expect(pressCluster([0, 11.25], 5)).toMatchObject({camera: {zoom: 6}});
+  it('zooms in by one level on the median when the members already fill the viewport', () => {
+    expect(pressCluster([0, 1, 11.25], 5)).toMatchObject({camera: {center: {lon: 1}, zoom: 6}});
+  });
+
+  it('leaves the world view in one step', () => {
+    expect(pressCluster([0, 45], 2)).toMatchObject({camera: {zoom: 4}});
   });
 
   it('stops at street level', () => {
