@@ -1,9 +1,12 @@
-/**
- * @format
- */
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import {App} from './src/App';
+import {createNativeServices} from './src/native/createNativeServices';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+const services = createNativeServices();
 
-AppRegistry.registerComponent(appName, () => App);
+function NativeApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);
