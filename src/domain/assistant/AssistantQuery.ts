@@ -5,7 +5,11 @@ export type Intent = 'nearest' | 'services' | 'next' | 'earliest' | 'latest' | '
 
 export type DayPeriod = 'dawn' | 'morning' | 'noon' | 'afternoon' | 'evening';
 
-export type DayConstraint = {kind: 'relative'; dayOffset: 0 | 1 | 2} | {kind: 'weekly'; daysOfWeek: readonly number[]};
+/** Days after today. */
+export type DayOffset = 0 | 1 | 2;
+
+export type DayConstraint =
+  {kind: 'relative'; dayOffsets: readonly DayOffset[]} | {kind: 'weekly'; daysOfWeek: readonly number[]};
 
 /** after and before exclude the stated time. from and until include it. */
 export type TimeRelation = 'at' | 'around' | 'after' | 'from' | 'before' | 'until';
@@ -21,7 +25,9 @@ export type QueryLocation =
   | {kind: 'place'; name: string; placeId: string; isVicinity: boolean}
   /** One locale, or all that share a name. */
   | {kind: 'locales'; name: string; localeIds: readonly string[]; isVicinity: boolean}
-  | {kind: 'unlisted'; name: string};
+  | {kind: 'unlisted'; name: string}
+  /** An island group or a continent, for which the directory has no place. */
+  | {kind: 'wideArea'; name: string};
 
 export interface ServiceConstraints {
   /** Keys of LANGUAGE_PHRASES. A service matches when it has any of them. */

@@ -1,0 +1,53 @@
+import type {Locale} from '../../dataset/datasetSchema';
+import {NEARBY_RADIUS_KM} from '../../geo/findNearbyLocales';
+import {formatRadius} from '../../geo/formatDistance';
+import {getDistanceKm} from '../../geo/getDistanceKm';
+import type {AssistantContext} from '../AssistantContext';
+import type {AssistantQuery} from '../AssistantQuery';
+import type {ReplySegment} from '../AssistantReply';
+import {getMessages} from '../messages/getMessages';
+import {MAX_CARD_COUNT, type Answer} from './Answer';
+import {answerNoMatch} from './answerNoMatch';
+import {answerSchedule} from './answerSchedule';
+import {answerServices, isTimeOrder} from './answerServices';
+import {isConstrained} from './createServiceFilters';
+import {appendNextService, describeLocale} from './describeMatch';
+import {createRadiusScope, type SearchScope} from './SearchScope';
+
+function introduceLocale(locale: Locale, scope: SearchScope, context: AssistantContext): ReplySegment[] {
+  const messages = getMessages(context);
+  const match = describeLocale(locale, context);
+  if (scope.text.kind !== 'device') {
+    return scope.localeCount === undefined
+      ? messages.localesAround(scope.text.name, match)
+      : messages.localesInside(scope.text.name, scope.localeCount, match);
+  }
+  return getDistanceKm(scope.origin, locale) <= NEARBY_RADIUS_KM
+    ? messages.nearestLocale(match)
+    : messages.distantLocale(formatRadius(NEARBY_RADIUS_KM, context.usesMetricSystem), match);
+}
+
+/** Answers a question about the locales around a position or inside a place. */
+export function answerArea(query: AssistantQuery, scope: SearchScope, context: AssistantContext): Answer {
+  if (isConstrained(query) || isTimeOrder(query.intent)) {
+    return answerServices(query, scope, context);
+  }
+
+  const scopeLocales = scope.listLocales({});
+  const meansOneLocale = scope.text.kind === 'device' || scopeLocales.length === 1;
+  if (query.intent === 'schedule' && meansOneLocale && scopeLocales[0]) {
+    return answerSchedule(query, scopeLocales[0], context);
+  }
+
+  const locales =
+    scopeLocales.length > 0
+      ? scopeLocales
+      : createRadiusScope(scope.text, scope.origin, context, Infinity).listLocales({});
+  if (!locales[0]) {
+    return answerNoMatch(query, scope, context);
+  }
+  return {
+    segments: appendNextService(introduceLocale(locales[0], scope, context), locales[0], context),
+    cards: locales.slice(0, MAX_CARD_COUNT).map(locale => ({locale, filter: {}})),
+  };
+}

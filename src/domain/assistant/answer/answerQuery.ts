@@ -1,0 +1,47 @@
+import type {Position} from '../../geo/Position';
+import type {AssistantContext} from '../AssistantContext';
+import type {AssistantQuery} from '../AssistantQuery';
+import {joinSegments} from '../messages/createSegments';
+import {getMessages} from '../messages/getMessages';
+import type {Answer} from './Answer';
+import {answerArea} from './answerArea';
+import {answerNamedLocales} from './answerNamedLocales';
+import {createNamedScope, createPlaceScope, createRadiusScope} from './SearchScope';
+
+/** Answers query from the directory. A place or a locale that a refresh has since removed is reported as not listed. */
+export function answerQuery(query: AssistantQuery, context: AssistantContext): Answer {
+  const {directory, position} = context;
+  const {location} = query;
+  const messages = getMessages(context);
+  const answerAround = (name: string, origin: Position) =>
+    answerArea(query, createRadiusScope({kind: 'around', name}, origin, context), context);
+
+  switch (location.kind) {
+    case 'device':
+      return position
+        ? answerArea(query, createRadiusScope({kind: 'device'}, position, context), context)
+        : {segments: joinSegments([messages.needsPosition]), needsPosition: true, suggestions: []};
+    case 'place': {
+      const area = directory.getSearchIndex().places.find(({place}) => place.id === location.placeId);
+      if (!area) {
+        return {segments: messages.unlisted(location.name)};
+      }
+      return location.isVicinity
+        ? answerAround(location.name, area.place.center)
+        : answerArea(query, createPlaceScope(area, context), context);
+    }
+    case 'locales': {
+      const [locale, ...namesakes] = location.localeIds.flatMap(localeId => directory.findLocaleById(localeId) ?? []);
+      if (!locale) {
+        return {segments: messages.unlisted(location.name)};
+      }
+      return location.isVicinity
+        ? answerAround(location.name, createNamedScope(location.name, [locale, ...namesakes], position).origin)
+        : answerNamedLocales(query, location.name, [locale, ...namesakes], context);
+    }
+    case 'unlisted':
+      return {segments: messages.unlisted(location.name)};
+    case 'wideArea':
+      return {segments: messages.wideArea(location.name)};
+  }
+}

@@ -1,0 +1,43 @@
+import type {AssistantContext} from '../AssistantContext';
+import type {AssistantQuery, Intent} from '../AssistantQuery';
+import type {TimeOrder} from '../messages/AssistantMessages';
+import {getMessages} from '../messages/getMessages';
+import type {Answer} from './Answer';
+import {answerNoMatch} from './answerNoMatch';
+import {describeConstraints, describeMatch} from './describeMatch';
+import {createCards, findServices} from './findServices';
+import type {SearchScope} from './SearchScope';
+
+export function isTimeOrder(intent: Intent): intent is TimeOrder {
+  return intent === 'next' || intent === 'earliest' || intent === 'latest';
+}
+
+/** Answers with the services of scope that match query. */
+export function answerServices(query: AssistantQuery, scope: SearchScope, context: AssistantContext): Answer {
+  const {intent, time} = query;
+  const matches = findServices(scope, query, intent, context.timeContext);
+  if (!matches[0]) {
+    // Someone who asks for 7:00 is also served by 7:30. The reply then says "around 7:00".
+    return time?.kind === 'clock' && time.relation === 'at'
+      ? answerServices({...query, time: {...time, relation: 'around'}}, scope, context)
+      : answerNoMatch(query, scope, context);
+  }
+
+  const messages = getMessages(context);
+  const service = describeConstraints(query, context);
+  const match = describeMatch(matches[0], context);
+  const cards = createCards(matches);
+  if (isTimeOrder(intent)) {
+    return {segments: messages.orderedService(intent, service, scope.text, match), cards};
+  }
+  if (scope.text.kind === 'device') {
+    return {segments: messages.nearestService(service, match), cards};
+  }
+  return {
+    segments:
+      scope.text.kind === 'locale'
+        ? messages.orderedService('next', service, scope.text, match)
+        : messages.scopedService(service, scope.text, match),
+    cards,
+  };
+}

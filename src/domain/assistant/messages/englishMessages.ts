@@ -1,0 +1,84 @@
+import {formatNumber} from '../../geo/formatDistance';
+import type {OccurrenceText} from '../../schedule/describeOccurrence';
+import {SCHEDULE_LABELS} from '../../schedule/scheduleLabels';
+import type {AssistantMessages, MatchText, ScopeText} from './AssistantMessages';
+import {createSegments as text, emphasizeText} from './createSegments';
+import {describeServiceInEnglish} from './describeServiceInEnglish';
+
+const LABELS = SCHEDULE_LABELS.en;
+const SCOPE_PREPOSITIONS = {inside: 'in', around: 'around', locale: 'at'};
+
+const addArticle = (noun: string) => `${/^[AEIOU]/.test(noun) ? 'an' : 'a'} ${noun}`;
+
+function formatScope(scope: ScopeText): string {
+  return scope.kind === 'device' ? 'near you' : `${SCOPE_PREPOSITIONS[scope.kind]} ${scope.name}`;
+}
+
+function formatMatch({name, distance}: MatchText) {
+  return text`${emphasizeText(name)}${distance ? `, ${distance} from you` : ''}`;
+}
+
+function formatStart({day, time, deviceTime}: OccurrenceText): string {
+  const weekday = LABELS.weekdays[LABELS.shortWeekdays.indexOf(day)] ?? day;
+  const dayText = day === LABELS.today || day === LABELS.tomorrow ? day.toLowerCase() : `on ${weekday}`;
+  return `${dayText} at ${time}${deviceTime ? ` ${deviceTime}` : ''}`;
+}
+
+export const ENGLISH_MESSAGES: AssistantMessages = {
+  describeService: describeServiceInEnglish,
+
+  nearestLocale: match => text`The nearest locale is ${formatMatch(match)}.`,
+  distantLocale: (radius, match) =>
+    text`No locale is listed within ${radius}; the first one beyond that is ${formatMatch(match)}.`,
+  localesInside: (placeName, localeCount, match) =>
+    localeCount === 1
+      ? text`The only listed locale in ${placeName} is ${formatMatch(match)}.`
+      : text`There are ${formatNumber(localeCount)} listed locales in ${placeName}, including ${formatMatch(match)}.`,
+  localesAround: (placeName, match) =>
+    text`Here are the locales around ${placeName}, starting with ${formatMatch(match)}.`,
+  localeAddress: ({name, distance}, address) =>
+    text`${emphasizeText(name)} is ${distance ? `${distance} from you, ` : ''}at ${address}.`,
+  localeNextService: start => text`Its next service is ${formatStart(start)}.`,
+
+  nearestService: (service, match) =>
+    text`The nearest ${service} is at ${formatMatch(match)}. It starts ${formatStart(match.start)}.`,
+  distantService: (service, radius, match) =>
+    text`No ${service} is listed within ${radius}, but there is one at ${formatMatch(match)}, ${formatStart(match.start)}.`,
+  scopedService: (service, scope, match) =>
+    text`For ${addArticle(service)} ${formatScope(scope)}, you can go to ${formatMatch(match)}. It starts ${formatStart(match.start)}.`,
+  orderedService: (order, service, scope, match) =>
+    scope.kind === 'locale'
+      ? text`The ${order} ${service} at ${emphasizeText(match.name)} starts ${formatStart(match.start)}, ${match.start.countdown}.`
+      : text`The ${order} ${service} ${formatScope(scope)} is at ${formatMatch(match)}. It starts ${formatStart(match.start)}, ${match.start.countdown}.`,
+  noService: (service, scope) => text`I found no ${service} ${formatScope(scope)}.`,
+  alternativeService: (service, match) =>
+    text`The closest alternative is ${addArticle(service)} ${formatStart(match.start)} at ${formatMatch(match)}.`,
+
+  scheduleHeading: (name, area, service, timezoneCity) =>
+    text`Here is ${service ? `every ${service} at` : 'the weekly schedule of'} ${emphasizeText(name)} (${area})${timezoneCity ? `, in ${timezoneCity} time` : ''}:`,
+  noSchedule: name => text`No schedule is listed for ${emphasizeText(name)}. Please confirm the times with the locale.`,
+  sharedName: (name, localeCount, service, areas) =>
+    text`${formatNumber(localeCount)} locales share the name ${emphasizeText(name)}. ${service ? `You can find ${addArticle(service)} in` : 'Which do you mean:'} ${areas.join('; ')}${service ? '.' : '?'}`,
+
+  unlisted: name =>
+    text`${emphasizeText(name)} is not listed in the public directory, which leaves out some places. Try another city, or ask your locale.`,
+  wideArea: name =>
+    text`${emphasizeText(name)} is too wide an area to search. Which city, province or country do you mean?`,
+  needsPosition: 'I need to know where to look. Use your location, or tell me a city.',
+  thanks: 'You’re welcome! Ask me anytime about locales and service times.',
+  help: 'I can only help with locales and worship service times. Try asking:',
+  sampleQuestions: [
+    'Where is the nearest locale?',
+    'When is the next service?',
+    'Is there an English service on Sunday?',
+  ],
+
+  followUps: {
+    sunday: 'How about Sunday?',
+    midweek: 'How about midweek?',
+    morning: 'In the morning',
+    evening: 'In the evening',
+    english: 'In English',
+  },
+  askSchedule: localeName => `Schedule of ${localeName}`,
+};

@@ -1,0 +1,82 @@
+import {formatNumber} from '../../geo/formatDistance';
+import type {OccurrenceText} from '../../schedule/describeOccurrence';
+import {SCHEDULE_LABELS} from '../../schedule/scheduleLabels';
+import type {AssistantMessages, MatchText, ScopeText} from './AssistantMessages';
+import {createSegments as text, emphasizeText} from './createSegments';
+import {describeServiceInFilipino} from './describeServiceInFilipino';
+
+const LABELS = SCHEDULE_LABELS.fil;
+const SCOPE_PREPOSITIONS = {inside: 'sa', around: 'sa paligid ng', locale: 'sa lokal ng'};
+const ORDER_ADJECTIVES = {next: 'susunod na', earliest: 'pinakamaagang', latest: 'pinakahuling'};
+
+function formatScope(scope: ScopeText): string {
+  return scope.kind === 'device' ? 'malapit sa iyo' : `${SCOPE_PREPOSITIONS[scope.kind]} ${scope.name}`;
+}
+
+function formatMatch({name, distance}: MatchText) {
+  return text`${emphasizeText(name)}${distance ? `, ${distance} mula sa iyo` : ''}`;
+}
+
+function formatStart({day, time, deviceTime}: OccurrenceText): string {
+  const dayText = day === LABELS.tomorrow ? 'bukas' : `sa ${day}`;
+  return `${day === LABELS.today ? 'ngayong araw' : dayText} nang ${time}${deviceTime ? ` ${deviceTime}` : ''}`;
+}
+
+export const FILIPINO_MESSAGES: AssistantMessages = {
+  describeService: describeServiceInFilipino,
+
+  nearestLocale: match => text`Ang pinakamalapit na lokal ay ang ${formatMatch(match)}.`,
+  distantLocale: (radius, match) =>
+    text`Walang nakalistang lokal sa loob ng ${radius}; ang una paglampas nito ay ang ${formatMatch(match)}.`,
+  localesInside: (placeName, localeCount, match) =>
+    localeCount === 1
+      ? text`Ang tanging nakalistang lokal sa ${placeName} ay ang ${formatMatch(match)}.`
+      : text`May ${formatNumber(localeCount)} nakalistang lokal sa ${placeName}, kabilang ang ${formatMatch(match)}.`,
+  localesAround: (placeName, match) =>
+    text`Narito ang mga lokal sa paligid ng ${placeName}, una ang ${formatMatch(match)}.`,
+  localeAddress: ({name, distance}, address) =>
+    text`Ang lokal ng ${emphasizeText(name)} ay nasa ${address}${distance ? `, ${distance} mula sa iyo` : ''}.`,
+  localeNextService: start => text`Ang susunod na pagsamba roon ay ${formatStart(start)}.`,
+
+  nearestService: (service, match) =>
+    text`Ang pinakamalapit na may ${service} ay ang ${formatMatch(match)}. Magsisimula ito ${formatStart(match.start)}.`,
+  distantService: (service, radius, match) =>
+    text`Walang nakalistang ${service} sa loob ng ${radius}, pero mayroon sa ${formatMatch(match)}, ${formatStart(match.start)}.`,
+  scopedService: (service, scope, match) =>
+    text`Para sa ${service} ${formatScope(scope)}, maaari kang pumunta sa ${formatMatch(match)}. Magsisimula ito ${formatStart(match.start)}.`,
+  orderedService: (order, service, scope, match) =>
+    scope.kind === 'locale'
+      ? text`Ang ${ORDER_ADJECTIVES[order]} ${service} sa lokal ng ${emphasizeText(match.name)} ay ${formatStart(match.start)}, ${match.start.countdown}.`
+      : text`Ang ${ORDER_ADJECTIVES[order]} ${service} ${formatScope(scope)} ay sa ${formatMatch(match)}. Magsisimula ito ${formatStart(match.start)}, ${match.start.countdown}.`,
+  noService: (service, scope) => text`Wala akong nakitang ${service} ${formatScope(scope)}.`,
+  alternativeService: (service, match) =>
+    text`Sa halip, may ${service} ${formatStart(match.start)} sa ${formatMatch(match)}.`,
+
+  scheduleHeading: (name, area, service, timezoneCity) =>
+    text`Narito ang ${service ? `bawat ${service} sa` : 'lingguhang iskedyul ng'} lokal ng ${emphasizeText(name)} (${area})${timezoneCity ? `, sa oras ng ${timezoneCity}` : ''}:`,
+  noSchedule: name => text`Walang nakalistang iskedyul ang ${emphasizeText(name)}. Pakikumpirma ang oras sa lokal.`,
+  sharedName: (name, localeCount, service, areas) =>
+    text`May ${formatNumber(localeCount)} lokal na may pangalang ${emphasizeText(name)}. ${service ? `May ${service} sa` : 'Alin ang tinutukoy mo:'} ${areas.join('; ')}${service ? '.' : '?'}`,
+
+  unlisted: name =>
+    text`Hindi nakalista ang ${emphasizeText(name)} sa pampublikong direktoryo; may mga lugar na hindi kasama rito. Sumubok ng ibang lungsod, o magtanong sa inyong lokal.`,
+  wideArea: name =>
+    text`Masyadong malawak ang ${emphasizeText(name)}. Aling lungsod, lalawigan o bansa ang tinutukoy mo?`,
+  needsPosition: 'Kailangan kong malaman kung saan maghahanap. Gamitin ang lokasyon mo, o magbigay ng lungsod.',
+  thanks: 'Walang anuman! Magtanong lang ulit tungkol sa mga lokal at oras ng pagsamba.',
+  help: 'Tungkol lang sa mga lokal at oras ng pagsamba ang kaya kong sagutin. Subukang itanong:',
+  sampleQuestions: [
+    'Saan ang pinakamalapit na lokal?',
+    'Kailan ang susunod na pagsamba?',
+    'May pagsamba ba sa Ingles sa Linggo?',
+  ],
+
+  followUps: {
+    sunday: 'E sa Linggo?',
+    midweek: 'E sa midweek?',
+    morning: 'Sa umaga',
+    evening: 'Sa gabi',
+    english: 'Sa Ingles',
+  },
+  askSchedule: localeName => `Iskedyul ng ${localeName}`,
+};

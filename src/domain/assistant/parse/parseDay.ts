@@ -1,0 +1,51 @@
+import {DAYS_PER_WEEK} from '../../time/timeUnits';
+import type {DayConstraint} from '../AssistantQuery';
+import {findNeighbor, hasType, isType, NOUN_TYPES, type Phrase} from './Phrase';
+import {isNegated, selectRequestedPhrases} from './selectRequestedPhrases';
+
+const ALL_DAYS = Array.from({length: DAYS_PER_WEEK}, (_, dayOfWeek) => dayOfWeek);
+
+function listDaysOfWeek(dayPhrases: readonly Phrase[]): number[] {
+  const dayLists = dayPhrases.flatMap(({day}) => (day?.kind === 'weekly' ? [day.daysOfWeek] : []));
+  // In "midweek service on Thursday", the named day narrows the group that contains it.
+  const namedDays = dayLists.filter(days => days.length === 1).flat();
+  const otherGroups = dayLists.filter(days => !days.some(day => namedDays.includes(day)));
+  return [...new Set([...namedDays, ...otherGroups.flat()])];
+}
+
+/** "ngayon" means "at present", not "today", in "nasa Cebu ngayon, saan ang kapilya?" */
+function meansAtPresent(phrases: readonly Phrase[], phrase: Phrase): boolean {
+  const clause = phrases.filter(({clauseIndex}) => clauseIndex === phrase.clauseIndex);
+  const followsLocation = isType(
+    findNeighbor(phrases, phrases.indexOf(phrase), -1, 'filler', 'possessive'),
+    'name',
+    'here',
+    'otherSubject',
+  );
+  return (
+    phrase.text === 'ngayon' &&
+    followsLocation &&
+    !hasType(clause, ...NOUN_TYPES.filter(type => type !== 'locale'), 'when')
+  );
+}
+
+export function parseDay(phrases: readonly Phrase[]): DayConstraint | undefined {
+  const dayPhrases = selectRequestedPhrases(
+    phrases,
+    phrase => phrase.day !== undefined && !meansAtPresent(phrases, phrase),
+  );
+  // A weekday takes precedence over "today", because "ngayong Huwebes" means "this Thursday".
+  const daysOfWeek = listDaysOfWeek(dayPhrases);
+  if (daysOfWeek.length > 0) {
+    return {kind: 'weekly', daysOfWeek};
+  }
+
+  const dayOffsets = new Set(dayPhrases.flatMap(({day}) => (day?.kind === 'relative' ? day.dayOffsets : [])));
+  if (dayOffsets.size > 0) {
+    return {kind: 'relative', dayOffsets: [...dayOffsets].sort()};
+  }
+
+  const excludedDays = listDaysOfWeek(phrases.filter(phrase => phrase.day && isNegated(phrases, phrase)));
+  const remainingDays = ALL_DAYS.filter(day => !excludedDays.includes(day));
+  return excludedDays.length > 0 && remainingDays.length > 0 ? {kind: 'weekly', daysOfWeek: remainingDays} : undefined;
+}

@@ -1,0 +1,59 @@
+import {MINUTES_PER_HOUR} from '../../time/timeUnits';
+import type {DayPeriod, ServiceConstraints, TimeConstraint} from '../AssistantQuery';
+import {findClockTimes, type ClockTime} from './findClockTimes';
+import type {Phrase} from './Phrase';
+import {selectRequestedPhrases} from './selectRequestedPhrases';
+
+const HALF_DAY_MINUTES = 12 * MINUTES_PER_HOUR;
+/** Without AM or PM, an hour below these is PM. Sunday services are mostly in the morning, others in the evening. */
+const FIRST_AM_HOUR = {sunday: 5, otherDay: 9, upperBound: 7};
+
+function isPm({hour, relation}: ClockTime, period: DayPeriod | undefined, {day}: ServiceConstraints): boolean {
+  if (period === 'noon') {
+    return hour % 12 < FIRST_AM_HOUR.otherDay;
+  }
+  if (period !== undefined) {
+    return period === 'afternoon' || period === 'evening';
+  }
+  if (day?.kind === 'weekly' && day.daysOfWeek.every(dayOfWeek => dayOfWeek === 0)) {
+    return hour % 12 < FIRST_AM_HOUR.sunday;
+  }
+  return (
+    hour % 12 < (relation === 'before' || relation === 'until' ? FIRST_AM_HOUR.upperBound : FIRST_AM_HOUR.otherDay)
+  );
+}
+
+/** Returns the time that phrases ask for. context holds the day, and the previous time of a follow-up. */
+export function parseTime(phrases: readonly Phrase[], context: ServiceConstraints): TimeConstraint | undefined {
+  const allClockTimes = findClockTimes(phrases);
+  const timePhrases = selectRequestedPhrases(
+    phrases,
+    phrase => phrase.period !== undefined || allClockTimes.some(time => time.phrase === phrase),
+  );
+  const period = timePhrases.find(phrase => phrase.period !== undefined)?.period;
+  const [first, second] = allClockTimes.filter(({phrase}) => timePhrases.includes(phrase));
+  if (!first) {
+    return period && {kind: 'period', period};
+  }
+
+  const previousPeriod = context.time?.kind === 'period' ? context.time.period : undefined;
+  const getMinuteOfDay = (time: ClockTime) => {
+    const minuteOfDay = time.hour * MINUTES_PER_HOUR + time.minute;
+    if (time.is24Hour && (time.hour > 12 || time.period === undefined)) {
+      return minuteOfDay;
+    }
+    return (
+      (minuteOfDay % HALF_DAY_MINUTES) +
+      (isPm(time, time.period ?? period ?? previousPeriod, context) ? HALF_DAY_MINUTES : 0)
+    );
+  };
+  const firstMinute = getMinuteOfDay(first);
+  if (!second) {
+    return {kind: 'clock', relation: first.relation, minuteOfDay: firstMinute};
+  }
+
+  // In "10 to 2 pm", the range starts in the morning.
+  const secondMinute = getMinuteOfDay(second);
+  const startMinute = firstMinute > secondMinute && !first.period ? firstMinute % HALF_DAY_MINUTES : firstMinute;
+  return {kind: 'range', min: Math.min(startMinute, secondMinute), max: Math.max(startMinute, secondMinute)};
+}
