@@ -1,3 +1,4 @@
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {buildSettings} from '../config/buildSettings';
 import {noOpDiagnostics} from '../services/Diagnostics';
 import type {Services} from '../services/Services';
@@ -29,5 +30,6 @@ export function createNativeServices(): Services {
     computeSha256: text => platformModule.computeSha256(text),
     DatePicker: createDatePicker(platformModule),
     MapSurface: platformModule.isMapAvailable() ? NativeMapSurface : undefined,
+    SafeAreaProvider,
   };
 }
