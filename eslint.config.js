@@ -59,6 +59,8 @@ module.exports = [
       ...typeCheckedRules,
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
+      // Redux Toolkit's entity adapters and React Native's Easing are documented to be passed unbound.
+      '@typescript-eslint/unbound-method': 'off',
     },
   },
   {
