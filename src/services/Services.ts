@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, PropsWithChildren} from 'react';
 import type {AppearanceController} from './AppearanceController';
 import type {CalendarWriter} from './CalendarWriter';
 import type {DatasetHost} from './DatasetHost';
@@ -27,4 +27,6 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   /** Undefined in an Android build with no Google Maps key, where mounting a map crashes the process. */
   MapSurface: ComponentType<MapSurfaceProps> | undefined;
+  /** Provides the contexts of react-native-safe-area-context. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
 }

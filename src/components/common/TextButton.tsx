@@ -1,0 +1,29 @@
+import styled from 'styled-components/native';
+import type {ColorName} from '../../theme/colors';
+import {RADII, SIZES} from '../../theme/metrics';
+import {ThemedText} from './ThemedText';
+import {Touchable, type TouchableProps} from './Touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string;
+  color?: ColorName;
+}
+
+export function TextButton({label, color = 'accentText', ...touchableProps}: Props) {
+  return (
+    <Container aria-label={label} {...touchableProps}>
+      <ThemedText variant="label" color={color} weight="bold">
+        {label}
+      </ThemedText>
+    </Container>
+  );
+}
+
+const Container = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+  min-width: ${SIZES.touchTarget}px;
+  min-height: ${SIZES.touchTarget}px;
+  padding: 0 12px;
+  border-radius: ${RADII.button}px;
+`;

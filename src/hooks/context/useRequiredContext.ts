@@ -1,0 +1,9 @@
+import {useContext, type Context} from 'react';
+
+export function useRequiredContext<Value>(context: Context<Value | undefined>, contextName: string): Value {
+  const value = useContext(context);
+  if (value === undefined) {
+    throw new Error(`${contextName} has no value`);
+  }
+  return value;
+}
