@@ -1,0 +1,9 @@
+import {groupItems} from '../search/groupItems';
+import {formatCalendarDate} from '../time/formatTime';
+import type {Visit} from './savedRecords';
+
+/** Returns one group per month, titled for example "January 2027", keeping the order of visits. */
+export function groupVisitsByMonth(visits: readonly Visit[]): {title: string; items: Visit[]}[] {
+  const visitsByMonth = groupItems(visits, visit => visit.visitedOn.slice(0, 'YYYY-MM'.length));
+  return [...visitsByMonth].map(([month, items]) => ({title: formatCalendarDate(`${month}-01`, 'MMMM yyyy'), items}));
+}
