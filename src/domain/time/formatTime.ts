@@ -1,5 +1,6 @@
 import {UTCDate} from '@date-fns/utc';
 import {format} from 'date-fns/format';
+import {parseEpochDay} from './localTime';
 import {MINUTES_PER_HOUR, MS_PER_DAY} from './timeUnits';
 
 export interface ClockText {
@@ -31,7 +32,17 @@ export function formatEpochDay(epochDay: number, pattern = 'MMM d, yyyy'): strin
   return format(new UTCDate(epochDay * MS_PER_DAY), pattern);
 }
 
+/** Formats a YYYY-MM-DD date as formatEpochDay does. */
+export function formatCalendarDate(isoDate: string, pattern?: string): string {
+  return formatEpochDay(parseEpochDay(isoDate), pattern);
+}
+
 /** Returns the city in an IANA zone name: "Los Angeles" for America/Los_Angeles. */
 export function getTimezoneCity(timezone: string): string {
   return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** Returns for example "Manila time". */
+export function formatTimezoneName(timezone: string): string {
+  return `${getTimezoneCity(timezone)} time`;
 }

@@ -1,0 +1,23 @@
+import {describeOccurrence} from '../schedule/describeOccurrence';
+import {getWeekdayName} from '../schedule/scheduleLabels';
+import {joinDefined} from '../text/joinDefined';
+import {formatClockTime} from '../time/formatTime';
+import type {TimeContext} from '../time/TimeContext';
+import {getFireTime} from './getFireTime';
+import type {ReminderTarget} from './reminderRules';
+
+/** Words when a reminder rings each week, and when it rings next, with the phone's time where that differs. */
+export function describeFireTime(target: ReminderTarget, leadMinutes: number, context: TimeContext) {
+  const {dayOfWeek, minuteOfDay, timezone, firstFireMs} = getFireTime(
+    target,
+    leadMinutes,
+    context.nowMs,
+    context.timezoneRules,
+  );
+  const {day, time, deviceTime} = describeOccurrence({startMs: firstFireMs, timezone}, context);
+
+  return {
+    weeklyText: `Rings ${getWeekdayName(dayOfWeek)}s at ${formatClockTime(minuteOfDay, context.uses24HourClock)}`,
+    firstText: joinDefined([`Next: ${day}, ${time}`, deviceTime], ' '),
+  };
+}
