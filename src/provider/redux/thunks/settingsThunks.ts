@@ -1,0 +1,21 @@
+import type {Settings} from '../../../domain/settings/settingsSchema';
+import type {DiagnosticsEvent} from '../../../services/Diagnostics';
+import type {AppThunk} from '../createAppStore';
+import {settingsChanged} from '../slices/settingsSlice';
+
+/** Throws, and changes nothing, when the write fails. */
+export function updateSetting<Name extends keyof Settings>(name: Name, value: Settings[Name]): AppThunk {
+  return (dispatch, _, {userStorage}) => {
+    userStorage.writeSetting(name, value);
+    dispatch(settingsChanged({[name]: value}));
+  };
+}
+
+/** Reports event only when the user has switched diagnostics on. */
+export function trackEvent(event: DiagnosticsEvent): AppThunk {
+  return (_, getState, {services}) => {
+    if (getState().settings.diagnosticsEnabled) {
+      services.diagnostics.track(event);
+    }
+  };
+}
