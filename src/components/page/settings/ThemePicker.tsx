@@ -1,0 +1,71 @@
+import styled from 'styled-components/native';
+import type {ThemePreference} from '../../../domain/settings/settingsSchema';
+import {useSetting} from '../../../hooks/settings/useSetting';
+import {INSETS, RADII} from '../../../theme/metrics';
+import {Row, WrappingRow} from '../../common/flexLayouts';
+import {Icon} from '../../common/Icon';
+import type {Option} from '../../common/SegmentedControl';
+import {ThemedText} from '../../common/ThemedText';
+import {Touchable} from '../../common/Touchable';
+import {ThemePreview} from './ThemePreview';
+
+const THEME_OPTIONS: Option<ThemePreference>[] = [
+  {value: 'system', label: 'System'},
+  {value: 'light', label: 'Light'},
+  {value: 'dark', label: 'Dark'},
+];
+
+export function ThemePicker() {
+  const [preference, setPreference] = useSetting('theme');
+
+  const renderOption = ({value, label}: Option<ThemePreference>) => {
+    const isSelected = value === preference;
+    return (
+      <Target
+        key={value}
+        role="radio"
+        aria-label={label}
+        aria-checked={isSelected}
+        onPress={() => setPreference(value)}
+      >
+        <PreviewFrame $isSelected={isSelected}>
+          <ThemePreview preference={value} />
+        </PreviewFrame>
+        <Caption $gap={4}>
+          {isSelected && <Icon name="check-circle" size={16} />}
+          <ThemedText variant="label" color={isSelected ? 'accentText' : 'textSecondary'}>
+            {label}
+          </ThemedText>
+        </Caption>
+      </Target>
+    );
+  };
+
+  return (
+    <Container role="radiogroup" aria-label="Theme" $gap={12}>
+      {THEME_OPTIONS.map(renderOption)}
+    </Container>
+  );
+}
+
+const Container = styled(Row)`
+  align-items: flex-start;
+  padding: 14px ${INSETS.control}px 8px;
+`;
+
+const Target = styled(Touchable)`
+  flex: 1;
+  border-radius: ${RADII.field}px;
+`;
+
+const PreviewFrame = styled.View<{$isSelected: boolean}>`
+  height: 86px;
+  overflow: hidden;
+  border: 2px solid ${({theme, $isSelected}) => ($isSelected ? theme.colors.accentOutline : theme.colors.surfaceBorder)};
+  border-radius: ${RADII.field}px;
+`;
+
+const Caption = styled(WrappingRow)`
+  justify-content: center;
+  padding: 6px 0;
+`;
