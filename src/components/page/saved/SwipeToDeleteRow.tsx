@@ -1,0 +1,61 @@
+import {useState, type ReactNode} from 'react';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import styled from 'styled-components/native';
+import {Icon} from '../../common/Icon';
+import {ThemedText} from '../../common/ThemedText';
+import {SwipeActionContext, Touchable, type SwipeActionProps} from '../../common/Touchable';
+
+export const SWIPE_HINT = 'Swipe left to delete';
+
+const DELETE_ACTION = {name: 'delete', label: 'Delete'};
+
+interface Props {
+  /** Names the record for screen readers. */
+  name: string;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+/** Give it the record's id as its key: FlashList recycles rows, and would pass an open row on to another record. */
+export function SwipeToDeleteRow({name, onDelete, children}: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  const swipeActionProps: SwipeActionProps = {
+    accessibilityActions: [DELETE_ACTION],
+    onAccessibilityAction: ({nativeEvent}) => nativeEvent.actionName === DELETE_ACTION.name && onDelete(),
+  };
+
+  const renderDeleteButton = () => (
+    <DeleteButton aria-label={`Delete ${name}`} aria-hidden={!isOpen} onPress={onDelete}>
+      <Icon name="trash-can-outline" color="onDanger" />
+      <ThemedText variant="caption" weight="bold" color="onDanger">
+        {DELETE_ACTION.label}
+      </ThemedText>
+    </DeleteButton>
+  );
+
+  return (
+    <SwipeActionContext value={swipeActionProps}>
+      <ReanimatedSwipeable
+        overshootRight={false}
+        renderRightActions={renderDeleteButton}
+        onSwipeableWillOpen={() => setIsOpen(true)}
+        onSwipeableWillClose={() => setIsOpen(false)}
+      >
+        <OpaqueBackground>{children}</OpaqueBackground>
+      </ReanimatedSwipeable>
+    </SwipeActionContext>
+  );
+}
+
+const OpaqueBackground = styled.View`
+  background-color: ${({theme}) => theme.colors.background};
+`;
+
+const DeleteButton = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+  min-width: 88px;
+  padding: 0 12px;
+  background-color: ${({theme}) => theme.colors.danger};
+`;
