@@ -1,0 +1,51 @@
+import {useRef, type ComponentRef} from 'react';
+import {ScrollView, type LayoutChangeEvent} from 'react-native';
+import styled from 'styled-components/native';
+import {useReduceMotion} from '../../../hooks/accessibility/useReduceMotion';
+import {INSETS} from '../../../theme/metrics';
+import {ThemedText} from '../../common/ThemedText';
+import {QuestionBubble, ReplyBubble} from './bubbles';
+import {ReplyContent} from './ReplyContent';
+import type {Exchange} from './useConversation';
+
+interface Props {
+  greeting: string;
+  exchanges: Exchange[];
+  onUseLocation: (exchange: Exchange) => Promise<void>;
+}
+
+export function ExchangeList({greeting, exchanges, onUseLocation}: Props) {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const animated = !useReduceMotion();
+
+  // Scrolling to the end would hide the reply's text above its cards. The native content size updates a frame later.
+  const scrollToExchange = ({nativeEvent: {layout}}: LayoutChangeEvent) => {
+    requestAnimationFrame(() => scrollViewRef.current?.scrollTo({y: layout.y, animated}));
+  };
+
+  return (
+    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+      <MessageGroup>
+        <ReplyBubble>
+          <ThemedText>{greeting}</ThemedText>
+        </ReplyBubble>
+      </MessageGroup>
+      {exchanges.map((exchange, index) => {
+        const isLatest = index === exchanges.length - 1;
+        return (
+          <MessageGroup key={index} onLayout={isLatest ? scrollToExchange : undefined}>
+            <QuestionBubble>
+              <ThemedText color="onAccent">{exchange.question}</ThemedText>
+            </QuestionBubble>
+            <ReplyContent exchange={exchange} isLatest={isLatest} onUseLocation={() => void onUseLocation(exchange)} />
+          </MessageGroup>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const MessageGroup = styled.View`
+  gap: 10px;
+  padding: 6px ${INSETS.control}px;
+`;

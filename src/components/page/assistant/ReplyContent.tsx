@@ -1,0 +1,58 @@
+import styled from 'styled-components/native';
+import type {ReplyCard} from '../../../domain/assistant/AssistantReply';
+import {useDirectory} from '../../../hooks/dataset/useDirectory';
+import {RADII} from '../../../theme/metrics';
+import {Column} from '../../common/flexLayouts';
+import {ThemedText} from '../../common/ThemedText';
+import {LocaleRow} from '../../section/LocaleRow';
+import {ReplyBubble} from './bubbles';
+import {LocationOffer} from './LocationOffer';
+import type {Exchange} from './useConversation';
+
+interface Props {
+  exchange: Exchange;
+  isLatest: boolean;
+  onUseLocation: () => void;
+}
+
+export function ReplyContent({exchange: {reply, languageCode}, isLatest, onUseLocation}: Props) {
+  const directory = useDirectory();
+
+  // The locale is looked up again, so that a card shows the current schedule after a refresh.
+  const renderCard = (card: ReplyCard) => {
+    const locale = directory.findLocaleById(card.locale.id);
+    return locale && <LocaleRow key={locale.id} locale={locale} filter={card.filter} languageCode={languageCode} />;
+  };
+
+  return (
+    <Column $gap={10} testID="assistant-reply">
+      <ReplyBubble>
+        <ThemedText selectable>
+          {reply.segments.map(({text, isEmphasized}, index) => (
+            <ThemedText key={index} weight={isEmphasized ? 'bold' : 'regular'}>
+              {text}
+            </ThemedText>
+          ))}
+        </ThemedText>
+      </ReplyBubble>
+      {reply.cards.length > 0 && (
+        <CardFrame>
+          <CardRows>{reply.cards.map(renderCard)}</CardRows>
+        </CardFrame>
+      )}
+      {reply.needsPosition && isLatest && <LocationOffer languageCode={languageCode} onUseLocation={onUseLocation} />}
+    </Column>
+  );
+}
+
+const CardFrame = styled.View`
+  overflow: hidden;
+  border: 1px solid ${({theme}) => theme.colors.surfaceBorder};
+  border-radius: ${RADII.card}px;
+  background-color: ${({theme}) => theme.colors.surface};
+`;
+
+/** Moves the last row's divider under the frame's border. */
+const CardRows = styled.View`
+  margin-bottom: -1px;
+`;
