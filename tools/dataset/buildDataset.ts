@@ -1,15 +1,11 @@
-import {DATASET_SCHEMA_VERSION, type Dataset, type Locale} from '../../src/domain/dataset/datasetSchema';
+import type {Dataset} from '../../src/domain/dataset/datasetSchema';
+import {assembleDataset} from './assembleDataset';
 import type {BuildLog} from './BuildLog';
-import {buildOffsetTables} from './buildOffsetTables';
 import {formatCellMessage, listColumnValues} from './csv/CsvRow';
 import {readTable, type CsvTable} from './csv/readTable';
-import {getCountryName} from './getCountryName';
-import {getLatestUpdatedAt} from './getLatestUpdatedAt';
 import {mergeSchedules} from './mergeSchedules';
-import {getOffsetYearRange} from './offsetYearRange';
 import {LOCALES_FORMAT, parseLocales} from './parseLocales';
 import {parseServices, SERVICES_FORMAT} from './parseServices';
-import {sortByKey} from './sortByKey';
 
 function checkTables(localeTable: CsvTable, serviceTable: CsvTable, log: BuildLog): void {
   const localeRows = [...localeTable.rows, ...localeTable.misalignedRows];
@@ -27,18 +23,6 @@ function checkTables(localeTable: CsvTable, serviceTable: CsvTable, log: BuildLo
       log.errors.push(formatCellMessage(row, 'localeId', message));
     }
   }
-}
-
-function assembleDataset(locales: readonly Locale[]): Dataset {
-  // Neighboring locales share address text and schedules, so this order compresses better than order by id.
-  const sortedLocales = sortByKey(locales, ({country, region, city, id}) => [country, region, city, id].join('\n'));
-  const {firstYear, lastYear} = getOffsetYearRange(getLatestUpdatedAt(locales));
-  return {
-    schemaVersion: DATASET_SCHEMA_VERSION,
-    countryNames: Object.fromEntries(sortedLocales.map(({country}) => [country, getCountryName(country)])),
-    timezones: buildOffsetTables(firstYear, lastYear),
-    locales: sortedLocales,
-  };
 }
 
 /**

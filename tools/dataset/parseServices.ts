@@ -10,6 +10,7 @@ import type {BuildLog} from './BuildLog';
 import {createLabelSchema} from './cells/createLabelSchema';
 import {createStartTimeSchema} from './cells/createStartTimeSchema';
 import {daySchema} from './cells/daySchema';
+import {decimalSchema} from './cells/decimalSchema';
 import {languageSchema} from './cells/languageSchema';
 import {formatCellMessage, listColumnValues, type CsvRow} from './csv/CsvRow';
 import {parseRow} from './csv/parseRow';
@@ -23,6 +24,8 @@ export const SERVICES_FORMAT: TableFormat = {
 };
 
 const WEEKEND_DAYS = [0, 6];
+/** A smaller value is probably a number of hours. */
+const MIN_DURATION_MIN = 10;
 const USUAL_START_TIMES = {min: '04:00', max: '22:00'};
 
 export interface ServiceRow {
@@ -42,11 +45,12 @@ function createServiceSchema(rows: readonly CsvRow[]) {
       {general: 'general', children: 'children', CWS: 'children', PNK: 'children'},
       'expected general or children',
     ).default(DEFAULT_AUDIENCE),
-    durationMin: z
-      .string()
-      .regex(/^\d+([.,]00?)?$/, 'expected a whole number of minutes')
-      .transform(text => Number.parseInt(text, 10))
-      .pipe(scheduleSchema.shape.durationMin.unwrap())
+    durationMin: decimalSchema
+      .pipe(
+        scheduleSchema.shape.durationMin
+          .unwrap()
+          .min(MIN_DURATION_MIN, `expected at least ${MIN_DURATION_MIN} minutes`),
+      )
       .default(DEFAULT_DURATION_MIN),
     type: createLabelSchema(scheduleSchema.shape.type.enum, 'expected midweek, weekend or special').optional(),
   });

@@ -8,7 +8,7 @@ export interface CsvRow {
 
 /** Prefixes message with the file, line, column and value of a cell. */
 export function formatCellMessage({fileName, lineNumber, cells}: CsvRow, column: string, message: string): string {
-  return `${fileName}, line ${lineNumber}, column ${column}, value "${cells[column] ?? ''}": ${message}`;
+  return `${fileName}, line ${lineNumber}, column ${column}, value ${JSON.stringify(cells[column] ?? '')}: ${message}`;
 }
 
 export function listColumnValues(rows: readonly CsvRow[], column: string): string[] {

@@ -29,8 +29,15 @@ function findHeader(lines: readonly string[], format: TableFormat): {lineIndex: 
   );
 }
 
+/** Removes the differences that keyboards, autocorrection and pasting introduce into the same text. */
 function normalizeField(field: string): string {
-  return field.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+  return field
+    .normalize('NFC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** Returns the header and the non-empty records after it. Throws when the file is not readable as UTF-8 CSV. */
