@@ -14,7 +14,8 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-const sourceMapSchema = z.object({sources: z.array(z.string())});
+/** Metro writes an index map with one section per module. */
+const sourceMapSchema = z.object({sections: z.array(z.object({map: z.object({sources: z.array(z.string())})}))});
 
 function compileBytecode(projectRoot: string, bundlePath: string): void {
   const hermescPath = HERMESC_PATHS[process.platform];
@@ -30,8 +31,9 @@ function checkBundle(context: CheckContext, platform: PlatformName): string[] {
   const {bundlePath, sourceMapPath} = buildReleaseBundle(context, platform, MANIFEST_URL);
   compileBytecode(context.projectRoot, bundlePath);
 
-  const {sources} = sourceMapSchema.parse(JSON.parse(readText(sourceMapPath)));
-  const problems = sources
+  const {sections} = sourceMapSchema.parse(JSON.parse(readText(sourceMapPath)));
+  const problems = sections
+    .flatMap(section => section.map.sources)
     .map(sourcePath => path.relative(context.projectRoot, sourcePath))
     .filter(sourcePath => DEVELOPMENT_PATH_PATTERN.test(sourcePath))
     .map(sourcePath => `The ${platform} bundle contains ${sourcePath}`);
