@@ -20,6 +20,7 @@ const LABEL_RULES: Record<PlaceType, {minZoom: number; maxZoom: number; characte
 const LABEL_HEIGHT = 16;
 const LABEL_SPACING = point(14, 14);
 const MAX_LABEL_COUNT = 18;
+const LOCATE_BUTTON_CORNER_SIZE = point(72, 84);
 /** Vertical offsets to try, in order: on the position, below a pin, then clear of a cluster. */
 const NEAR_OFFSETS = [0, 11, -11];
 const ALL_OFFSETS = [...NEAR_OFFSETS, 26, -26, 44, -44];
@@ -49,6 +50,7 @@ export function layOutLabels(
   const occupiedBoxes = markers.map(({position, metrics: {size, anchorY}}) =>
     createBox(getPoint(position).add([0, (0.5 - anchorY) * size]), size, size),
   );
+  occupiedBoxes.push(bounds(area.getBottomRight().subtract(LOCATE_BUTTON_CORNER_SIZE), area.getBottomRight()));
 
   function findFreeBox({type, text, position}: PlaceName): Bounds | undefined {
     const {minZoom, maxZoom, characterWidth} = LABEL_RULES[type];

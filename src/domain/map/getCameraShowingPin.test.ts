@@ -8,7 +8,7 @@ const ZOOM = Math.log2(36_000 / 256);
 describe('getCameraShowingPin', () => {
   it.each([
     {title: 'keeps the center for a pin in view', pin: {lat: 1, lon: 1}, expectedCenter: {lat: 0, lon: 0}},
-    {title: 'pans south for a pin below the viewport', pin: {lat: -3, lon: 0}, expectedCenter: {lat: -1.32, lon: 0}},
+    {title: 'pans south for a pin below the viewport', pin: {lat: -3, lon: 0}, expectedCenter: {lat: -1.84, lon: 0}},
     {title: 'leaves room for the artwork at the top', pin: {lat: 2, lon: 0}, expectedCenter: {lat: 0.64, lon: 0}},
     {title: 'pans east for a pin on the right edge', pin: {lat: 0, lon: 2}, expectedCenter: {lat: 0, lon: 0.36}},
   ])('$title', ({pin, expectedCenter}) => {

@@ -3,8 +3,11 @@ import type {Camera, Viewport} from './Camera';
 import {projectPosition, unprojectPoint} from './mercator';
 import {wrapLongitude} from './wrapLongitude';
 
-/** Minimum distances from a pin's tip to the viewport's edges. The artwork extends upward from the tip. */
-const MARGINS_DP = {top: 64, side: 36, bottom: 32};
+/**
+ * Minimum distances from a pin's tip to the viewport's edges.
+ * top leaves room for the artwork, and bottom clears the locate button.
+ */
+const MARGINS_DP = {top: 64, side: 36, bottom: 84};
 
 function clampValue(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(value, max));

@@ -168,7 +168,7 @@ describe('camera', () => {
   it('keeps the selected pin and the logo above the card', async () => {
     const updateSurface = await renderSurface({cameraBounds: getBoundsAround({lat: 14.615, lon: 121}, 0)});
     await updateSurface({selectedPinIndex: 0, overlayInsets: {top: 100, bottom: 300}});
-    expect(mockAnimateToRegion).toHaveBeenLastCalledWith(matchRegion(14.6087, 121), 350);
+    expect(mockAnimateToRegion).toHaveBeenLastCalledWith(matchRegion(14.6056, 121), 350);
     expect(getMapView()).toHaveProp('mapPadding', {top: 100, bottom: 300, left: 0, right: 0});
   });
 

@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** Keeps the camera arithmetic valid when large text makes the overlays cover nearly the whole map. */
-const MIN_VIEWPORT_HEIGHT_DP = 120;
+const MIN_VIEWPORT_HEIGHT_DP = 150;
 
 function getViewport({width, height}: LayoutRectangle, {top, bottom}: Props['overlayInsets']): Viewport {
   return {width, height: Math.max(height - top - bottom, MIN_VIEWPORT_HEIGHT_DP)};
