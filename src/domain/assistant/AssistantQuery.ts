@@ -1,7 +1,14 @@
 import type {Audience} from '../dataset/datasetSchema';
 
-/** nearest and services order locales by distance; next, earliest and latest by time. schedule lists a week. */
-export type Intent = 'nearest' | 'services' | 'next' | 'earliest' | 'latest' | 'schedule';
+/** next orders services by their start from now; earliest and latest by their time of day. */
+export type TimeOrder = 'next' | 'earliest' | 'latest';
+
+/** nearest and services order locales by distance. schedule lists a week. */
+export type Intent = 'nearest' | 'services' | 'schedule' | TimeOrder;
+
+export function isTimeOrder(intent: Intent): intent is TimeOrder {
+  return intent === 'next' || intent === 'earliest' || intent === 'latest';
+}
 
 export type DayPeriod = 'dawn' | 'morning' | 'noon' | 'afternoon' | 'evening';
 

@@ -37,17 +37,17 @@ const getEqualTier = (namePart: number) => (namePart === NAME_PART.whole ? MATCH
 const getPrefixTier = (namePart: number) => (namePart === NAME_PART.inner ? MATCH_TIER.word : MATCH_TIER.prefix);
 const getTypoTier = (namePart: number) => (namePart === NAME_PART.whole ? MATCH_TIER.typo : MATCH_TIER.partialTypo);
 
-/** Returns the MATCH_TIER, exact or word, of each record with a name that contains tokens as complete words. */
-export function matchCompleteWords(index: NameIndex, tokens: readonly Token[]): RecordScores {
+/** Returns the MATCH_TIER, exact or word, of each record with a name that contains one of keys as complete words. */
+export function matchKeys(index: NameIndex, keys: readonly string[]): RecordScores {
   const tiers: RecordScores = new Map();
-  listSpellingKeys(tokens).forEach(key => addMatches(tiers, index, findEqualKeys(index.keys, key), getEqualTier));
+  keys.forEach(key => addMatches(tiers, index, findEqualKeys(index.keys, key), getEqualTier));
   return tiers;
 }
 
 /** Returns the MATCH_TIER of each record with a name that contains tokens as a phrase, which may be incomplete. */
 export function matchNames(index: NameIndex, tokens: readonly Token[], allowsTypo: boolean): RecordScores {
   const keys = listSpellingKeys(tokens);
-  const tiers = matchCompleteWords(index, tokens);
+  const tiers = matchKeys(index, keys);
   keys.forEach(key => addMatches(tiers, index, findKeysByPrefix(index.keys, key), getPrefixTier));
   if (!allowsTypo) {
     return tiers;

@@ -63,7 +63,7 @@ const LOCAL_ALIASES: Readonly<Record<string, string>> = {
   'US/lasvegas': 'Vegas',
   'US/losangeles': 'LA',
   'US/newjersey': 'NJ',
-  'US/sanfrancisco': 'SF',
+  'US/sanfrancisco': 'SF, Bay Area',
 };
 
 /** Aliases of a place whose base key other places of the country share, by place id. */

@@ -1,6 +1,6 @@
 import {getIndexedPlace, type SearchIndex} from './buildSearchIndex';
-import {keepBestScore, MATCH_TIER, matchCompleteWords, matchNames, type RecordScores} from './matchNames';
-import {joinTerms, removeDesignators} from './searchKeys';
+import {keepBestScore, MATCH_TIER, matchKeys, matchNames, type RecordScores} from './matchNames';
+import {joinTerms, listSpellingKeys, removeDesignators} from './searchKeys';
 import type {Token} from './tokenizeText';
 import {getWorldPlaceNames} from './worldPlaceNames';
 
@@ -25,7 +25,8 @@ function addPlaceMembers(index: SearchIndex, nameTiers: RecordScores, includesPl
 
 /** Adds the records for which every token matches some field. A place must match at least one token by name. */
 function addScatteredMatches(scores: RecordScores, index: SearchIndex, tokens: readonly Token[], allowsTypo: boolean) {
-  const nameTiersByToken = tokens.map(token => {
+  const distinctTokens = [...new Map(tokens.map(token => [token.text, token])).values()];
+  const nameTiersByToken = distinctTokens.map(token => {
     const nameTiers = matchNames(index.names, [token], false);
     return nameTiers.size > 0 ? nameTiers : matchNames(index.names, [token], allowsTypo);
   });
@@ -40,14 +41,14 @@ function addScatteredMatches(scores: RecordScores, index: SearchIndex, tokens: r
     if (isMatch) {
       const wordScores = scoresByToken.map(tokenScores => tokenScores.get(recordIndex) ?? 0);
       const tier = Math.max(...wordScores) >= MATCH_TIER.typo ? MATCH_TIER.scatteredTypo : MATCH_TIER.scattered;
-      const meanScore = wordScores.reduce((sum, score) => sum + score) / tokens.length;
+      const meanScore = wordScores.reduce((sum, score) => sum + score) / wordScores.length;
       keepBestScore(scores, recordIndex, tier + meanScore / TIER_COUNT);
     }
   });
 }
 
 function hasExactPlace(index: SearchIndex, tokens: readonly Token[]): boolean {
-  return [...matchCompleteWords(index.names, tokens)].some(
+  return [...matchKeys(index.names, listSpellingKeys(tokens))].some(
     ([recordIndex, tier]) => recordIndex >= index.localeCount && tier === MATCH_TIER.exact,
   );
 }

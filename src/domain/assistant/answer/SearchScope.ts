@@ -18,8 +18,8 @@ export interface SearchScope {
   origin: Position;
   /** The number of locales in a place. Undefined for other scopes. */
   localeCount?: number;
-  /** Returns candidates for filter, nearest first. They include no locale outside the scope. */
-  listLocales(filter: ServiceFilter): Locale[];
+  /** Returns candidates for filter, nearest first. maxResultCount saves work when only the nearest are needed. */
+  listLocales(filter: ServiceFilter, maxResultCount?: number): Locale[];
 }
 
 export function createRadiusScope(
@@ -31,8 +31,8 @@ export function createRadiusScope(
   return {
     text,
     origin,
-    listLocales: filter =>
-      findNearestLocales(directory, {origin, filter, nowMs: timeContext.nowMs, maxResultCount: MAX_NEARBY_COUNT})
+    listLocales: (filter, maxResultCount = MAX_NEARBY_COUNT) =>
+      findNearestLocales(directory, {origin, filter, nowMs: timeContext.nowMs, maxResultCount})
         .filter(({distanceKm}) => distanceKm <= radiusKm)
         .map(({locale}) => locale),
   };
@@ -59,7 +59,8 @@ export function createPlaceScope({place, localeIndexes}: IndexedPlace, context: 
     text: {kind: 'inside', name: hasDistinctRegion ? `${place.name} (${place.region})` : place.name},
     origin,
     localeCount: place.localeCount,
-    listLocales: filter => findMembers(origin, filter, MAX_PLACE_LOCALE_COUNT).map(({locale}) => locale),
+    listLocales: (filter, maxResultCount = MAX_PLACE_LOCALE_COUNT) =>
+      findMembers(origin, filter, maxResultCount).map(({locale}) => locale),
   };
 }
 

@@ -3,13 +3,13 @@ import {NEARBY_RADIUS_KM} from '../../geo/findNearbyLocales';
 import {formatRadius} from '../../geo/formatDistance';
 import {getDistanceKm} from '../../geo/getDistanceKm';
 import type {AssistantContext} from '../AssistantContext';
-import type {AssistantQuery} from '../AssistantQuery';
+import {isTimeOrder, type AssistantQuery} from '../AssistantQuery';
 import type {ReplySegment} from '../AssistantReply';
 import {getMessages} from '../messages/getMessages';
 import {MAX_CARD_COUNT, type Answer} from './Answer';
 import {answerNoMatch} from './answerNoMatch';
 import {answerSchedule} from './answerSchedule';
-import {answerServices, isTimeOrder} from './answerServices';
+import {answerServices} from './answerServices';
 import {isConstrained} from './createServiceFilters';
 import {appendNextService, describeLocale} from './describeMatch';
 import {createRadiusScope, type SearchScope} from './SearchScope';
@@ -33,7 +33,7 @@ export function answerArea(query: AssistantQuery, scope: SearchScope, context: A
     return answerServices(query, scope, context);
   }
 
-  const scopeLocales = scope.listLocales({});
+  const scopeLocales = scope.listLocales({}, MAX_CARD_COUNT);
   const meansOneLocale = scope.text.kind === 'device' || scopeLocales.length === 1;
   if (query.intent === 'schedule' && meansOneLocale && scopeLocales[0]) {
     return answerSchedule(query, scopeLocales[0], context);
@@ -42,12 +42,12 @@ export function answerArea(query: AssistantQuery, scope: SearchScope, context: A
   const locales =
     scopeLocales.length > 0
       ? scopeLocales
-      : createRadiusScope(scope.text, scope.origin, context, Infinity).listLocales({});
+      : createRadiusScope(scope.text, scope.origin, context, Infinity).listLocales({}, MAX_CARD_COUNT);
   if (!locales[0]) {
     return answerNoMatch(query, scope, context);
   }
   return {
     segments: appendNextService(introduceLocale(locales[0], scope, context), locales[0], context),
-    cards: locales.slice(0, MAX_CARD_COUNT).map(locale => ({locale, filter: {}})),
+    cards: locales.map(locale => ({locale, filter: {}})),
   };
 }

@@ -1,10 +1,14 @@
 import type {Locale} from '../../dataset/datasetSchema';
+import {NEARBY_RADIUS_KM} from '../../geo/findNearbyLocales';
+import {getDistanceKm} from '../../geo/getDistanceKm';
 import type {AssistantContext} from '../AssistantContext';
-import type {AssistantQuery} from '../AssistantQuery';
+import {isTimeOrder, type AssistantQuery} from '../AssistantQuery';
+import type {ReplyCard} from '../AssistantReply';
+import {joinSegments} from '../messages/createSegments';
 import {getMessages} from '../messages/getMessages';
 import {MAX_CARD_COUNT, type Answer} from './Answer';
 import {answerSchedule} from './answerSchedule';
-import {answerServices, isTimeOrder} from './answerServices';
+import {answerServices} from './answerServices';
 import {isConstrained} from './createServiceFilters';
 import {appendNextService, describeConstraints, describeLocale, describeRegion} from './describeMatch';
 import {createCards, findServices} from './findServices';
@@ -22,6 +26,12 @@ function answerOneLocale(query: AssistantQuery, locale: Locale, context: Assista
     return {segments: appendNextService(sentence, locale, context), cards: [{locale, filter: {}}]};
   }
   return answerSchedule(query, locale, context);
+}
+
+/** The only namesake near the device is most likely the one that the user means. */
+function findOnlyNearbyLocale(cards: readonly ReplyCard[], {position}: AssistantContext): Locale | undefined {
+  const nearbyCards = cards.filter(({locale}) => position && getDistanceKm(position, locale) <= NEARBY_RADIUS_KM);
+  return nearbyCards.length === 1 ? nearbyCards[0]?.locale : undefined;
 }
 
 /** Answers about one locale. For a shared name, lists the nearest matches with their regions. */
@@ -48,8 +58,12 @@ export function answerNamedLocales(
 
   const service = isConstrained(query) ? describeConstraints(query, context) : undefined;
   const areas = new Set(cards.map(({locale}) => `${locale.city}, ${describeRegion(locale, context)}`));
+  const sentence = getMessages(context).sharedName(name, locales.length, service, [...areas]);
+  const nearbyLocale = findOnlyNearbyLocale(cards, context);
   return {
-    segments: getMessages(context).sharedName(name, locales.length, service, [...areas]),
+    segments: nearbyLocale
+      ? joinSegments([sentence, '\n\n', answerOneLocale(query, nearbyLocale, context).segments])
+      : sentence,
     cards,
     suggestions: cards.slice(0, MAX_SUGGESTION_COUNT).flatMap(({locale}) => suggestSchedule(locale, context) ?? []),
   };

@@ -1,14 +1,19 @@
 import {NEARBY_RADIUS_KM} from '../../geo/findNearbyLocales';
 import {formatRadius} from '../../geo/formatDistance';
+import {MINUTES_PER_HOUR} from '../../time/timeUnits';
 import type {AssistantContext} from '../AssistantContext';
 import type {AssistantQuery, Intent, ServiceConstraints} from '../AssistantQuery';
 import type {ReplySegment} from '../AssistantReply';
 import {joinSegments} from '../messages/createSegments';
 import {getMessages} from '../messages/getMessages';
 import type {Answer} from './Answer';
+import {getStartMinuteRange} from './createServiceFilters';
 import {describeConstraints, describeMatch} from './describeMatch';
 import {createCards, findServices} from './findServices';
 import {createRadiusScope, type SearchScope} from './SearchScope';
+
+/** A request from this time on is offered the last service of its day, and an earlier one the first. */
+const LATE_REQUEST_MINUTE = 9 * MINUTES_PER_HOUR;
 
 /** Returns a sentence, with a leading space, that offers the best service of scope that meets constraints. */
 function offerService(
@@ -28,7 +33,8 @@ function offerOtherTime(
   scope: SearchScope,
   context: AssistantContext,
 ) {
-  const sameDayOffer = day && time && offerService(scope, {languages, audience, day}, 'services', context);
+  const order = time && getStartMinuteRange(time).min >= LATE_REQUEST_MINUTE ? 'latest' : 'earliest';
+  const sameDayOffer = day && time && offerService(scope, {languages, audience, day}, order, context);
   return sameDayOffer ?? ((day ?? time) && offerService(scope, {languages, audience}, 'next', context));
 }
 

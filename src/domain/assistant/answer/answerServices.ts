@@ -1,16 +1,11 @@
 import type {AssistantContext} from '../AssistantContext';
-import type {AssistantQuery, Intent} from '../AssistantQuery';
-import type {TimeOrder} from '../messages/AssistantMessages';
+import {isTimeOrder, type AssistantQuery} from '../AssistantQuery';
 import {getMessages} from '../messages/getMessages';
 import type {Answer} from './Answer';
 import {answerNoMatch} from './answerNoMatch';
 import {describeConstraints, describeMatch} from './describeMatch';
 import {createCards, findServices} from './findServices';
 import type {SearchScope} from './SearchScope';
-
-export function isTimeOrder(intent: Intent): intent is TimeOrder {
-  return intent === 'next' || intent === 'earliest' || intent === 'latest';
-}
 
 /** Answers with the services of scope that match query. */
 export function answerServices(query: AssistantQuery, scope: SearchScope, context: AssistantContext): Answer {
@@ -33,11 +28,8 @@ export function answerServices(query: AssistantQuery, scope: SearchScope, contex
   if (scope.text.kind === 'device') {
     return {segments: messages.nearestService(service, match), cards};
   }
-  return {
-    segments:
-      scope.text.kind === 'locale'
-        ? messages.orderedService('next', service, scope.text, match)
-        : messages.scopedService(service, scope.text, match),
-    cards,
-  };
+  if (scope.text.kind === 'locale') {
+    return {segments: messages.orderedService('next', service, scope.text, match), cards};
+  }
+  return {segments: messages.scopedService(service, scope.text, match), cards};
 }

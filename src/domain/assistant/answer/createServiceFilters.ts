@@ -21,7 +21,7 @@ const LANGUAGE_LABELS = new Map([
   ['Visayan', ['Visayan', 'Cebuano']],
 ]);
 
-function getStartMinuteRange(time: TimeConstraint): ServiceFilter['startMinuteRange'] {
+export function getStartMinuteRange(time: TimeConstraint): {min: number; max: number} {
   if (time.kind === 'range') {
     return {min: time.min, max: time.max};
   }

@@ -5,7 +5,7 @@ import {groupItems} from '../../search/groupItems';
 import {sortByNumber} from '../../search/sortByNumber';
 import {parseMinuteOfDay} from '../../time/localTime';
 import type {TimeContext} from '../../time/TimeContext';
-import type {Intent, ServiceConstraints} from '../AssistantQuery';
+import {isTimeOrder, type Intent, type ServiceConstraints} from '../AssistantQuery';
 import type {ReplyCard} from '../AssistantReply';
 import {MAX_CARD_COUNT} from './Answer';
 import {createServiceFilters} from './createServiceFilters';
@@ -45,7 +45,7 @@ export function findServices(
   timeContext: TimeContext,
 ): ServiceMatch[] {
   const matches = createServiceFilters(constraints).flatMap(scopeFilter =>
-    scope.listLocales(scopeFilter).flatMap(locale => {
+    scope.listLocales(scopeFilter, isTimeOrder(intent) ? undefined : MAX_CARD_COUNT).flatMap(locale => {
       const filter = narrowFilter(locale, scopeFilter, intent, timeContext);
       const service = findNextService(locale, timeContext.nowMs, timeContext.timezoneRules, filter);
       return service ? [{locale, filter, service}] : [];

@@ -1,10 +1,8 @@
 import type {OccurrenceText} from '../../schedule/describeOccurrence';
-import type {ServiceConstraints} from '../AssistantQuery';
+import type {ServiceConstraints, TimeOrder} from '../AssistantQuery';
 import type {ReplySegment} from '../AssistantReply';
 
 type Message = ReplySegment[];
-
-export type TimeOrder = 'next' | 'earliest' | 'latest';
 
 /** Where the assistant looked. */
 export type ScopeText = {kind: 'device'} | {kind: 'inside' | 'around' | 'locale'; name: string};

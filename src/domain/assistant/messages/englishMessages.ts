@@ -58,7 +58,7 @@ export const ENGLISH_MESSAGES: AssistantMessages = {
     text`Here is ${service ? `every ${service} at` : 'the weekly schedule of'} ${emphasizeText(name)} (${area})${timezoneCity ? `, in ${timezoneCity} time` : ''}:`,
   noSchedule: name => text`No schedule is listed for ${emphasizeText(name)}. Please confirm the times with the locale.`,
   sharedName: (name, localeCount, service, areas) =>
-    text`${formatNumber(localeCount)} locales share the name ${emphasizeText(name)}. ${service ? `You can find ${addArticle(service)} in` : 'Which do you mean:'} ${areas.join('; ')}${service ? '.' : '?'}`,
+    text`${formatNumber(localeCount)} locales share the name ${emphasizeText(name)}. ${service ? `You can find ${addArticle(service)}` : 'They include those'} in ${areas.join('; ')}.`,
 
   unlisted: name =>
     text`${emphasizeText(name)} is not listed in the public directory, which leaves out some places. Try another city, or ask your locale.`,

@@ -56,7 +56,7 @@ export const FILIPINO_MESSAGES: AssistantMessages = {
     text`Narito ang ${service ? `bawat ${service} sa` : 'lingguhang iskedyul ng'} lokal ng ${emphasizeText(name)} (${area})${timezoneCity ? `, sa oras ng ${timezoneCity}` : ''}:`,
   noSchedule: name => text`Walang nakalistang iskedyul ang ${emphasizeText(name)}. Pakikumpirma ang oras sa lokal.`,
   sharedName: (name, localeCount, service, areas) =>
-    text`May ${formatNumber(localeCount)} lokal na may pangalang ${emphasizeText(name)}. ${service ? `May ${service} sa` : 'Alin ang tinutukoy mo:'} ${areas.join('; ')}${service ? '.' : '?'}`,
+    text`May ${formatNumber(localeCount)} lokal na may pangalang ${emphasizeText(name)}. ${service ? `May ${service} sa` : 'Kabilang dito ang mga nasa'} ${areas.join('; ')}.`,
 
   unlisted: name =>
     text`Hindi nakalista ang ${emphasizeText(name)} sa pampublikong direktoryo; may mga lugar na hindi kasama rito. Sumubok ng ibang lungsod, o magtanong sa inyong lokal.`,

@@ -36,6 +36,10 @@ export function isType(phrase: Phrase | undefined, ...types: PhraseType[]): bool
   return phrase !== undefined && types.includes(phrase.type);
 }
 
+export function isCapitalized(phrase: Phrase | undefined): boolean {
+  return /^[A-Z][a-z]/.test(phrase?.words[0]?.sourceText ?? '');
+}
+
 export function hasType(phrases: readonly Phrase[], ...types: PhraseType[]): boolean {
   return phrases.some(({type}) => types.includes(type));
 }

@@ -1,4 +1,5 @@
 import type {Locale} from '../../dataset/datasetSchema';
+import type {LocaleDirectory} from '../../dataset/LocaleDirectory';
 import {NEARBY_RADIUS_KM} from '../../geo/findNearbyLocales';
 import {getDistanceKm} from '../../geo/getDistanceKm';
 import type {Position} from '../../geo/Position';
@@ -18,7 +19,10 @@ const DOMINANT_SIZE_RATIO = 2;
 export interface NameUsage {
   /** True for "lokal ng Pasig" and "Pasig schedule", which mean the locale and not the city. */
   prefersLocale: boolean;
+  /** True for "near Pasig". */
   isVicinity: boolean;
+  /** True for "nearest locale in Cubao", where a locale's name stands for its neighborhood. */
+  isStartingPoint: boolean;
 }
 
 function isNearby(origin: Position | undefined, position: Position): boolean {
@@ -41,7 +45,8 @@ function choosePlace(
   const isDominant =
     largest.place.localeCount >= DOMINANT_SIZE_RATIO * (namesakes[0]?.place.localeCount ?? 0) &&
     largest.place.localeCount >= localeIndexes.length;
-  return nearbyPlace ?? (isDominant || localeIndexes.length < 2 ? largest : undefined);
+  const isRegionalCapital = namesakes.length < others.length;
+  return nearbyPlace ?? (isDominant || isRegionalCapital || localeIndexes.length < 2 ? largest : undefined);
 }
 
 /** Drops "Toril Ext." and "Toril - Babak" when the question says "Toril" and one locale of their region is named so. */
@@ -51,27 +56,36 @@ function removeExtensions(locales: Locale[], phrase: Phrase): Locale[] {
   return isOneFamily ? exactLocales : locales;
 }
 
+/** Where even the locale named after a city is filed under a suburb, the question needs the suburbs too. */
+function needsSuburbs(
+  {place, localeIndexes}: IndexedPlace,
+  namesakeIndexes: number[],
+  directory: LocaleDirectory,
+): boolean {
+  const isInSuburb = (index: number) =>
+    !localeIndexes.includes(index) && isNearby(place.center, directory.getPosition(index));
+  return place.kind === 'city' && place.localeCount === 1 && namesakeIndexes.some(isInSuburb);
+}
+
 /** Decides between the places and the locales that share a name. Returns undefined when there are none. */
 export function chooseLocation(
   candidates: NameCandidates,
-  {prefersLocale, isVicinity}: NameUsage,
+  usage: NameUsage,
   {directory, position}: Pick<AssistantContext, 'directory' | 'position'>,
 ): QueryLocation | undefined {
+  const {phrase, localeIndexes} = candidates;
   const area = choosePlace(candidates, position);
   // A distant village that shares the name of a city or a province is not what "schedule in X" means.
-  const isPlausibleLocale = (localeIndex: number) =>
-    area?.localeIndexes.includes(localeIndex) ||
-    [area?.place.center, position].some(origin => isNearby(origin, directory.getPosition(localeIndex)));
-  if (area && (isVicinity || !prefersLocale || !candidates.localeIndexes.some(isPlausibleLocale))) {
+  const isPlausibleLocale = (index: number) =>
+    area?.localeIndexes.includes(index) ||
+    [area?.place.center, position].some(origin => isNearby(origin, directory.getPosition(index)));
+  if (area && (usage.isVicinity || !usage.prefersLocale || !localeIndexes.some(isPlausibleLocale))) {
+    const isVicinity = usage.isVicinity || needsSuburbs(area, localeIndexes, directory);
     return {kind: 'place', name: area.place.name, placeId: area.place.id, isVicinity};
   }
 
-  const locales = removeExtensions(
-    candidates.localeIndexes.map(index => directory.getLocale(index)),
-    candidates.phrase,
-  );
-  const localeIds = locales.map(({id}) => id);
-  return locales.length > 0
-    ? {kind: 'locales', name: formatName([candidates.phrase]), localeIds, isVicinity}
-    : undefined;
+  const locales = localeIndexes.map(index => directory.getLocale(index));
+  const localeIds = removeExtensions(locales, phrase).map(({id}) => id);
+  const isVicinity = usage.isVicinity || usage.isStartingPoint;
+  return localeIds.length > 0 ? {kind: 'locales', name: formatName([phrase]), localeIds, isVicinity} : undefined;
 }

@@ -31,12 +31,14 @@ function readClockTime(phrases: readonly Phrase[], phrase: Phrase, digits: strin
   const next = findNeighbor(phrases, index, 1);
   const hasMinutes = digits.length > 2;
   const hour = Number(hasMinutes ? digits.slice(0, -2) : digits);
-  const minute = Number(hasMinutes ? digits.slice(-2) : 0) + (isType(next, 'halfPast') ? HALF_HOUR_MINUTES : 0);
-  const previous = findNeighbor(phrases, index, -1, 'clockPrefix', 'of');
+  const minute =
+    Number(hasMinutes ? digits.slice(-2) : 0) +
+    (isType(next, 'halfPast') || isType(phrases[index - 1], 'halfPast') ? HALF_HOUR_MINUTES : 0);
+  const previous = findNeighbor(phrases, index, -1, 'clockPrefix', 'halfPast', 'of');
   const period = findNeighbor(phrases, index, 1, 'halfPast', 'clockSuffix', 'of', 'in', 'filler')?.period;
 
   const isMarked =
-    isType(phrases[index - 1], 'clockPrefix') ||
+    isType(phrases[index - 1], 'clockPrefix', 'halfPast') ||
     isType(next, 'clockSuffix', 'halfPast') ||
     /^[ap]m$/.test(next?.text ?? '');
   const startsRange =

@@ -1,10 +1,23 @@
 import type {PhraseType} from '../vocabulary/Meaning';
-import {findNeighbor, hasType, isType, type Phrase} from './Phrase';
+import {findClockTimes} from './findClockTimes';
+import {findNeighbor, hasType, isCapitalized, isType, NOUN_TYPES, type Phrase} from './Phrase';
+import {isNegated} from './selectRequestedPhrases';
 
+const GENERAL_QUESTION_PATTERN = /^(whats?|how|tell|ano|paano)$/;
+const ORGANIZATION_PATTERN = /^(inc|church|igles.*)$/;
 const CHURCH_NOUN_TYPES: PhraseType[] = ['locale', 'worship', 'children'];
 const QUESTION_TYPES: PhraseType[] = ['nearest', 'next', 'earliest', 'latest', 'when', 'where'];
-const DETAIL_TYPES: PhraseType[] = ['nearest', 'earliest', 'constraint', 'name', 'wideArea', 'clockPrefix'];
-const FOLLOW_UP_DETAIL_TYPES: PhraseType[] = [...DETAIL_TYPES, ...QUESTION_TYPES, 'number', 'child', 'adult', 'here'];
+const DETAIL_TYPES: PhraseType[] = ['nearest', 'earliest', 'constraint', 'name', 'wideArea'];
+const FOLLOW_UP_DETAIL_TYPES: PhraseType[] = [
+  ...DETAIL_TYPES,
+  ...QUESTION_TYPES,
+  'child',
+  'adult',
+  'here',
+  'anyDay',
+  'anyTime',
+  'anyLanguage',
+];
 
 /** Tests for "at the mall" or "after my flight", where the other subject only sets the scene. */
 function isBackground(phrases: readonly Phrase[], index: number): boolean {
@@ -19,47 +32,89 @@ function isRequestedSubject(phrases: readonly Phrase[], index: number): boolean 
     isType(next, 'near', 'in', 'to') && isType(findNeighbor(phrases, index, 1, 'filler', 'near', 'in', 'to'), 'locale');
   return (
     isType(findNeighbor(phrases, index, -1, 'filler'), 'nearest', 'next', 'where') ||
-    findNeighbor(phrases, index, -1)?.text === 'local' ||
     (locatesByChurch && !isBackground(phrases, index))
   );
 }
 
-/** Tests for "upholstery service" and "tide schedule". */
-function isUnknownModifier(phrases: readonly Phrase[], index: number): boolean {
+/** Tests for "local delicacies" and "lokal na produkto". */
+function isLocalAdjective(phrases: readonly Phrase[], index: number): boolean {
+  const hasLinker = phrases[index]?.text === 'lokal' && phrases[index + 1]?.text === 'na';
+  const noun = findNeighbor(phrases, hasLinker ? index + 1 : index, 1);
+  return (hasLinker || phrases[index]?.text === 'local') && isType(noun, 'unknown', 'otherSubject');
+}
+
+/** Tests for "upholstery service", "tide schedule" and "schedule ng ayuda sa Pasig". */
+function isUnknownSubject(phrases: readonly Phrase[], index: number): boolean {
+  const next = findNeighbor(phrases, index, 1);
+  if (phrases[index]?.recordIndexes?.length === 0) {
+    return (
+      isType(findNeighbor(phrases, index, -1, 'filler'), 'of') && isType(next, 'in') && !isCapitalized(phrases[index])
+    );
+  }
+  const isOnlySubject = !hasType(phrases, 'service', 'name', 'constraint');
   return (
     isType(phrases[index], 'unknown') &&
     !isType(phrases[index - 1], 'name') &&
-    isType(findNeighbor(phrases, index, 1), 'service', 'schedule')
+    (isOnlySubject || isType(next, 'service', 'schedule'))
+  );
+}
+
+/** An unsupported topic is small talk when a later clause asks: "Bad weather today, where is the nearest chapel?" */
+function isUnsupportedRequest(phrases: readonly Phrase[], {type, clauseIndex}: Phrase): boolean {
+  return (
+    type === 'unsupported' && !phrases.some(phrase => phrase.clauseIndex > clauseIndex && isType(phrase, ...NOUN_TYPES))
+  );
+}
+
+/** Tests for "What is INC?" and "How do I join the church?", which have no place, time or service in them. */
+function isAboutOrganization(phrases: readonly Phrase[]): boolean {
+  const keywords = phrases.filter(
+    phrase => !isType(phrase, 'filler', 'common', 'unknown', 'in', 'of', 'to', 'relation'),
+  );
+  return (
+    GENERAL_QUESTION_PATTERN.test(phrases[0]?.text ?? '') && keywords.every(({text}) => ORGANIZATION_PATTERN.test(text))
+  );
+}
+
+/** Tests a question with no noun, such as "English on Sunday?". Its request may have no words about anything else. */
+function isBareRequest(phrases: readonly Phrase[], hasPreviousQuery: boolean): boolean {
+  const detailTypes = hasPreviousQuery ? FOLLOW_UP_DETAIL_TYPES : DETAIL_TYPES;
+  const details = phrases.filter(
+    phrase => isType(phrase, ...detailTypes) && (hasPreviousQuery || !isNegated(phrases, phrase)),
+  );
+  const lastDetail = details.at(-1) ?? findClockTimes(phrases).at(-1)?.phrase;
+  const requestClause = phrases.filter(({clauseIndex}) => clauseIndex === lastDetail?.clauseIndex);
+  const allowsCommonWords = hasPreviousQuery && hasType(phrases, 'followUp', 'negation');
+  return (
+    lastDetail !== undefined &&
+    !hasType(requestClause, 'otherSubject', 'unknown') &&
+    (allowsCommonWords || !hasType(requestClause, 'common'))
   );
 }
 
 /** Tests whether a question asks about locales or their services. The fewer church words it has, the stricter. */
 export function isAboutDirectory(phrases: readonly Phrase[], hasPreviousQuery: boolean): boolean {
   const subjectIndexes = [...phrases.keys()].filter(index => isType(phrases[index], 'otherSubject'));
-  if (hasType(phrases, 'unsupported') || subjectIndexes.some(index => isRequestedSubject(phrases, index))) {
+  if (
+    isAboutOrganization(phrases) ||
+    phrases.some(phrase => isUnsupportedRequest(phrases, phrase)) ||
+    subjectIndexes.some(index => isRequestedSubject(phrases, index))
+  ) {
     return false;
   }
-  if (hasType(phrases, ...CHURCH_NOUN_TYPES)) {
+  if (phrases.some((phrase, index) => isType(phrase, ...CHURCH_NOUN_TYPES) && !isLocalAdjective(phrases, index))) {
     return true;
   }
 
-  const sharesClause = (index: number, types: PhraseType[]) =>
-    phrases.some(({type, clauseIndex}) => types.includes(type) && clauseIndex === phrases[index]?.clauseIndex);
-  if (hasType(phrases, 'service', 'schedule')) {
-    return (
-      !subjectIndexes.some(index => sharesClause(index, ['service', 'schedule']) && !isBackground(phrases, index)) &&
-      !phrases.some((_, index) => isUnknownModifier(phrases, index))
-    );
+  const subjectClauseIndexes = subjectIndexes
+    .filter(index => !isBackground(phrases, index))
+    .map(index => phrases[index]?.clauseIndex);
+  const generalNouns = phrases.filter(phrase => isType(phrase, 'service', 'schedule'));
+  if (generalNouns.length === 0) {
+    return subjectClauseIndexes.length === 0 && isBareRequest(phrases, hasPreviousQuery);
   }
-
-  const detailTypes = hasPreviousQuery ? FOLLOW_UP_DETAIL_TYPES : DETAIL_TYPES;
-  const isMarkedFollowUp = hasPreviousQuery && hasType(phrases, 'followUp', 'negation');
-  const foreignTypes: PhraseType[] = isMarkedFollowUp ? ['unknown'] : ['unknown', 'common'];
-  const hasForeignWord = phrases.some(
-    (phrase, index) =>
-      isType(phrase, 'otherSubject', ...foreignTypes) && sharesClause(index, [...detailTypes, ...QUESTION_TYPES]),
-  );
   return (
-    hasType(phrases, ...detailTypes) && !hasForeignWord && subjectIndexes.every(index => isBackground(phrases, index))
+    !generalNouns.some(({clauseIndex}) => subjectClauseIndexes.includes(clauseIndex)) &&
+    !phrases.some((_, index) => isUnknownSubject(phrases, index))
   );
 }

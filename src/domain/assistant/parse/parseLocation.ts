@@ -1,12 +1,17 @@
 import type {LocaleDirectory} from '../../dataset/LocaleDirectory';
-import {joinTerms, removeDesignators} from '../../search/searchKeys';
+import {joinTerms} from '../../search/searchKeys';
 import {getWorldPlaceNames} from '../../search/worldPlaceNames';
 import type {AssistantContext} from '../AssistantContext';
-import type {Intent, QueryLocation} from '../AssistantQuery';
+import type {QueryLocation} from '../AssistantQuery';
 import {chooseLocation, type NameUsage} from './chooseLocation';
 import {hasCandidates, keepAdjacent, keepInside, listCandidates, type NameCandidates} from './NameCandidates';
 import {findNeighbor, formatName, hasType, isType, NOUN_TYPES, type Phrase} from './Phrase';
-import {isNegated, selectRequestedPhrases} from './selectRequestedPhrases';
+import {isNegated, keepRequestClause} from './selectRequestedPhrases';
+
+interface QuestionPurpose {
+  asksForNearest: boolean;
+  asksForSchedule: boolean;
+}
 
 /** Returns the preposition before name, and the phrase that the preposition attaches to. */
 function findGovernors(phrases: readonly Phrase[], name: Phrase) {
@@ -16,8 +21,10 @@ function findGovernors(phrases: readonly Phrase[], name: Phrase) {
 
 /** Returns the names that say where to look. "I am from Manila" counts only when nothing else does. */
 function listTargetNames(phrases: readonly Phrase[]): Phrase[] {
-  const names = phrases.filter(phrase => phrase.type === 'name' && !isNegated(phrases, phrase));
-  const destinations = names.filter(name => !isType(findGovernors(phrases, name).preposition, 'from'));
+  const names = phrases.filter(phrase => phrase.type === 'name');
+  const destinations = names.filter(
+    name => !isNegated(phrases, name) && !isType(findGovernors(phrases, name).preposition, 'from'),
+  );
   return destinations.length > 0 || hasType(phrases, 'here') ? destinations : names;
 }
 
@@ -27,54 +34,64 @@ function combineNames(first: NameCandidates, second: NameCandidates, directory: 
     keepInside(first, second.places),
     keepInside(second, first.places),
     keepAdjacent(first, second.places, directory),
+    keepAdjacent(second, first.places, directory),
   ].find(hasCandidates);
 }
 
-function getNameUsage(phrases: readonly Phrase[], name: Phrase, intent: Intent): NameUsage {
+function getNameUsage(phrases: readonly Phrase[], name: Phrase, purpose: QuestionPurpose): NameUsage {
   const {preposition, head} = findGovernors(phrases, name);
   const next = findNeighbor(phrases, phrases.indexOf(name), 1);
   const isLocaleName =
     (isType(preposition, 'of') && isType(head, ...NOUN_TYPES)) || (isType(next, 'locale') && !next?.text.endsWith('s'));
   return {
-    prefersLocale: isLocaleName || intent === 'schedule',
+    prefersLocale: isLocaleName || purpose.asksForSchedule,
+    isStartingPoint: purpose.asksForNearest && !isLocaleName,
     isVicinity: isType(preposition, 'near') || (isType(preposition, 'to', 'from') && isType(head, ...NOUN_TYPES)),
   };
 }
 
-/** Returns the location that phrases name, or undefined when they name none. */
+function getWorldName({words}: Phrase): string | undefined {
+  return getWorldPlaceNames().get(joinTerms(words));
+}
+
+function parseUnnamedLocation(phrases: readonly Phrase[]): QueryLocation | undefined {
+  const wideArea = phrases.find(({type}) => type === 'wideArea');
+  if (wideArea) {
+    return {kind: 'wideArea', name: formatName([wideArea])};
+  }
+  return hasType(phrases, 'here') ? {kind: 'device'} : undefined;
+}
+
+/** Returns the location that phrases refer to, or undefined when they refer to none. */
 export function parseLocation(
   phrases: readonly Phrase[],
-  intent: Intent,
+  purpose: QuestionPurpose,
   context: Pick<AssistantContext, 'directory' | 'position'>,
 ): QueryLocation | undefined {
-  const names = listTargetNames(phrases).map(name => listCandidates(name, context.directory));
-  const listedNames = names.filter(hasCandidates);
-  const unlistedPhrases = names.filter(name => !hasCandidates(name)).map(({phrase}) => phrase);
-  const getWorldName = ({words}: Phrase) => getWorldPlaceNames().get(joinTerms(removeDesignators(words)));
-  const isKnownName = (phrase: Phrase) =>
-    unlistedPhrases.includes(phrase) ? getWorldName(phrase) !== undefined : names.some(name => name.phrase === phrase);
-
-  // An unknown name beside a listed one is a neighborhood or a landmark of it, as in "Shibuya, Tokyo".
-  const mainPhrase = selectRequestedPhrases(phrases, isKnownName)[0] ?? unlistedPhrases[0];
-  if (!mainPhrase) {
-    const wideArea = phrases.find(({type}) => type === 'wideArea');
-    if (wideArea) {
-      return {kind: 'wideArea', name: formatName([wideArea])};
-    }
-    return hasType(phrases, 'here') ? {kind: 'device'} : undefined;
+  const names = listTargetNames(phrases);
+  // An unknown name beside a known one is a neighborhood or a landmark of it, as in "Shibuya, Tokyo".
+  const knownNames = names.filter(name => name.recordIndexes?.length || getWorldName(name));
+  const requestNames = keepRequestClause(phrases, knownNames);
+  const lastDestination = requestNames
+    .filter(name => isType(findGovernors(phrases, name).preposition, 'in', 'near', 'to'))
+    .at(-1);
+  const mainName = lastDestination ?? requestNames[0] ?? names[0];
+  if (!mainName) {
+    return parseUnnamedLocation(phrases);
   }
 
-  let candidates = listCandidates(mainPhrase, context.directory);
-  for (const otherName of listedNames.filter(({phrase}) => phrase !== mainPhrase)) {
-    const combined = combineNames(candidates, otherName, context.directory);
+  let candidates = listCandidates(mainName, context.directory);
+  for (const name of knownNames.filter(knownName => knownName !== mainName)) {
+    const otherCandidates = listCandidates(name, context.directory);
+    const combined = combineNames(candidates, otherCandidates, context.directory);
     const isQualifier =
-      phrases[phrases.indexOf(mainPhrase) + 1] === otherName.phrase &&
-      otherName.places.some(({place}) => place.kind !== 'city');
+      phrases[phrases.indexOf(mainName) + 1] === name &&
+      otherCandidates.places.some(({place}) => place.kind !== 'city');
     if (!combined && isQualifier) {
-      return {kind: 'unlisted', name: formatName([mainPhrase, otherName.phrase])};
+      return {kind: 'unlisted', name: formatName([mainName, name])};
     }
     candidates = combined ?? candidates;
   }
-  const location = chooseLocation(candidates, getNameUsage(phrases, candidates.phrase, intent), context);
-  return location ?? {kind: 'unlisted', name: getWorldName(mainPhrase) ?? formatName([mainPhrase])};
+  const location = chooseLocation(candidates, getNameUsage(phrases, candidates.phrase, purpose), context);
+  return location ?? {kind: 'unlisted', name: getWorldName(mainName) ?? formatName([mainName])};
 }

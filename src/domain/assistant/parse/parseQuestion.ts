@@ -53,8 +53,10 @@ function isFollowUp(phrases: readonly Phrase[]): boolean {
 
 /** Parses a question in English, Filipino or a mix of both. A follow-up refines context.previousQuery. */
 export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
-  const {names} = context.directory.getSearchIndex();
-  const phrases = tagUnlistedNames(tagNames(tagPhrases(tokenizeQuestion(question, names)), names));
+  const index = context.directory.getSearchIndex();
+  const expectsLocation = !context.position && context.previousQuery?.location.kind === 'device';
+  const words = tokenizeQuestion(question, index.names);
+  const phrases = tagUnlistedNames(tagNames(tagPhrases(words), index), expectsLocation);
   if (!isAboutDirectory(phrases, context.previousQuery !== undefined)) {
     const isThanks = hasType(phrases, 'thanks') && !hasType(phrases, 'otherSubject', 'unsupported', 'unknown');
     return {kind: isThanks ? 'thanks' : 'unrelated'};
@@ -62,6 +64,8 @@ export function parseQuestion(question: string, context: ParseContext): ParsedQu
 
   const inherited = isFollowUp(phrases) ? context.previousQuery : undefined;
   const intent = parseStatedIntent(phrases) ?? inherited?.intent ?? 'services';
-  const location = parseLocation(phrases, intent, context) ?? inherited?.location ?? {kind: 'device'};
+  const asksForNearest = hasType(phrases, 'nearest') || (expectsLocation && inherited?.intent === 'nearest');
+  const location = parseLocation(phrases, {asksForNearest, asksForSchedule: intent === 'schedule'}, context) ??
+    inherited?.location ?? {kind: 'device'};
   return {kind: 'query', query: {intent, location, ...parseConstraints(phrases, inherited)}};
 }

@@ -1,7 +1,7 @@
 import {MINUTES_PER_HOUR} from '../../time/timeUnits';
-import type {DayPeriod, ServiceConstraints, TimeConstraint} from '../AssistantQuery';
+import type {DayPeriod, ServiceConstraints, TimeConstraint, TimeRelation} from '../AssistantQuery';
 import {findClockTimes, type ClockTime} from './findClockTimes';
-import type {Phrase} from './Phrase';
+import {hasType, NOUN_TYPES, type Phrase} from './Phrase';
 import {selectRequestedPhrases} from './selectRequestedPhrases';
 
 const HALF_DAY_MINUTES = 12 * MINUTES_PER_HOUR;
@@ -23,6 +23,19 @@ function isPm({hour, relation}: ClockTime, period: DayPeriod | undefined, {day}:
   );
 }
 
+/** In "I get off work at 6, is there a service?", 6 is a bound and not the time of the service. */
+function getRequestedRelation(phrases: readonly Phrase[], {relation, phrase}: ClockTime): TimeRelation {
+  const clause = phrases.filter(({clauseIndex}) => clauseIndex === phrase.clauseIndex);
+  if (
+    !hasType(clause, 'common', 'otherSubject') ||
+    hasType(clause, ...NOUN_TYPES) ||
+    !['at', 'until', 'around'].includes(relation)
+  ) {
+    return relation;
+  }
+  return phrases.some(other => other.relation === 'before') ? 'before' : 'after';
+}
+
 /** Returns the time that phrases ask for. context holds the day, and the previous time of a follow-up. */
 export function parseTime(phrases: readonly Phrase[], context: ServiceConstraints): TimeConstraint | undefined {
   const allClockTimes = findClockTimes(phrases);
@@ -33,7 +46,10 @@ export function parseTime(phrases: readonly Phrase[], context: ServiceConstraint
   const period = timePhrases.find(phrase => phrase.period !== undefined)?.period;
   const [first, second] = allClockTimes.filter(({phrase}) => timePhrases.includes(phrase));
   if (!first) {
-    return period && {kind: 'period', period};
+    // Without a number, "pm" covers both the afternoon and the evening.
+    return timePhrases[0]?.text === 'pm'
+      ? {kind: 'clock', relation: 'from', minuteOfDay: HALF_DAY_MINUTES}
+      : period && {kind: 'period', period};
   }
 
   const previousPeriod = context.time?.kind === 'period' ? context.time.period : undefined;
@@ -49,7 +65,7 @@ export function parseTime(phrases: readonly Phrase[], context: ServiceConstraint
   };
   const firstMinute = getMinuteOfDay(first);
   if (!second) {
-    return {kind: 'clock', relation: first.relation, minuteOfDay: firstMinute};
+    return {kind: 'clock', relation: getRequestedRelation(phrases, first), minuteOfDay: firstMinute};
   }
 
   // In "10 to 2 pm", the range starts in the morning.

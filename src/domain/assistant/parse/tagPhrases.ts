@@ -17,6 +17,7 @@ function findMeaning(words: Word[]): Meaning | undefined {
   }
   const vocabulary = getVocabulary();
   return (
+    vocabulary.get(words.map(({text}) => text).join(' ')) ??
     vocabulary.get(spellings.join(' ')) ??
     (joinedText.length >= MIN_JOINED_LENGTH ? vocabulary.get(joinedText) : undefined)
   );

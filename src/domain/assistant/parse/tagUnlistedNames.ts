@@ -1,5 +1,5 @@
 import {DESIGNATOR_TERMS} from '../../search/nameVocabulary';
-import {createPhrase, findNeighbor, hasType, isType, NOUN_TYPES, type Phrase} from './Phrase';
+import {createPhrase, findNeighbor, hasType, isCapitalized, isType, NOUN_TYPES, type Phrase} from './Phrase';
 
 const MIN_NAME_LENGTH = 3;
 /** Affixes of English and Filipino verbs and adverbs. A capitalized word is not matched. */
@@ -31,11 +31,18 @@ function isInLocationSlot(phrases: readonly Phrase[], start: number, end: number
   if (isType(next, 'possessive')) {
     return false;
   }
-  if (isType(previous, 'in', 'near')) {
+  if (isType(previous, 'in', 'near') || phrases[start - 1]?.text === 'on') {
     return true;
   }
+  if (isType(previous, 'from')) {
+    return isType(head, ...NOUN_TYPES);
+  }
+  // A service is for a kind of person, but a schedule is for a locale.
+  if (previous?.text === 'for' || previous?.text === 'para sa') {
+    return isType(head, 'schedule');
+  }
   if (isType(previous, 'of', 'to')) {
-    return isType(head, ...NOUN_TYPES) || /^[A-Z][a-z]/.test(phrases[start]?.words[0]?.sourceText ?? '');
+    return isType(head, ...NOUN_TYPES) || isCapitalized(phrases[start]);
   }
   // Without a preposition: "Narnia locale", "worship service Narnia", "how about Narnia".
   const isBesideNoun =
@@ -44,8 +51,12 @@ function isInLocationSlot(phrases: readonly Phrase[], start: number, end: number
   return isBesideNoun && !hasType(phrases, 'here', 'nearest', 'next');
 }
 
-/** Returns phrases with the unknown words that stand for a location merged into a name that has no records. */
-export function tagUnlistedNames(phrases: readonly Phrase[]): Phrase[] {
+/**
+ * Returns phrases with the unknown words that stand for a location merged into a name that has no records.
+ * expectsLocation is true when the assistant has just asked for a city, so that bare words are a location too.
+ */
+export function tagUnlistedNames(phrases: readonly Phrase[], expectsLocation: boolean): Phrase[] {
+  const isBareLocation = expectsLocation && phrases.every(phrase => isType(phrase, 'unknown', 'filler'));
   const taggedPhrases = [...phrases];
   for (let start = 0; start < taggedPhrases.length; start += 1) {
     const startsWithLandmark = isLandmark(taggedPhrases, start);
@@ -56,7 +67,10 @@ export function tagUnlistedNames(phrases: readonly Phrase[]): Phrase[] {
 
     const words = taggedPhrases.slice(start, end).flatMap(phrase => phrase.words);
     const name = {...createPhrase(words, {type: 'name'}), recordIndexes: []};
-    if (startsWithLandmark || (name.text.length >= MIN_NAME_LENGTH && isInLocationSlot(taggedPhrases, start, end))) {
+    if (
+      startsWithLandmark ||
+      (name.text.length >= MIN_NAME_LENGTH && (isBareLocation || isInLocationSlot(taggedPhrases, start, end)))
+    ) {
       taggedPhrases.splice(start, end - start, name);
     }
   }

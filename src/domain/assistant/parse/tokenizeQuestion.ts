@@ -6,15 +6,20 @@ import type {Word} from './Phrase';
 const MAX_QUESTION_LENGTH = 300;
 const CLAUSE_SEPARATOR_PATTERN = /[,;?!\n]/;
 
-/** Rewrites that give each part of a clock time its own word: "7:30p.m." becomes "730 pm". */
 const REWRITES: readonly [pattern: RegExp, replacement: string][] = [
+  // A store name that would read as a range of hours.
   [/\b7[- /]?(11|eleven)\b(?! ?[ap]m)/gi, 'store'],
+  // Each part of a clock time becomes one word: "7:30p.m." is "730 pm".
   [/\b(\d{1,2})[:.h](\d\d)(?!\d)/g, '$1$2'],
   [/(\d) ?([ap])(\.? ?m\b\.?|\b(?! [a-z]))/gi, '$1 $2m '],
   [/(\d)(nn|ish|h|hrs|km|mi|o'?clock)\b/gi, '$1 $2'],
   [/(\d|[ap]m) *[-–] *(\d)/gi, '$1 to $2'],
   [/\balas?(\d|una|dos|tres|ku?watro|singko|sais|si?yete|otso|nu?webe|di?yes|onse)/gi, 'alas $1'],
   [/@/g, ' at '],
+  // A contraction that would read as Wednesday.
+  [/\bwe['’]d\b/gi, 'we would'],
+  // A greeting without its first word.
+  [/^(morning|afternoon|evening)( po)?[!,.] /i, 'good $1, '],
 ];
 
 export function tokenizeQuestion(question: string, names: NameIndex): Word[] {

@@ -51,7 +51,7 @@ export const DAY_PHRASES: readonly {day: DayConstraint; period?: DayPeriod; phra
   {
     day: {kind: 'relative', dayOffsets: [0]},
     period: 'evening',
-    phrases: `tonight, tonights, tonite, 2nite, 2night, this evening`,
+    phrases: `tonight, tonights, tonite, 2nite, 2nyt, tonyt, 2night, this evening`,
   },
   {day: {kind: 'relative', dayOffsets: [0]}, period: 'morning', phrases: 'this morning'},
   {day: {kind: 'relative', dayOffsets: [0]}, period: 'afternoon', phrases: 'this afternoon'},

@@ -22,11 +22,13 @@ export const GRAMMAR_PHRASES = {
   /** Refers to the location of the previous question. */
   there: `
     there, doon, dun, roon, diyan, dyan, jan, dian, their, they, nila, sila, silang, nito, niyan, nyan, nun,
-    that one, that place, same place`,
+    that one, that place, same place, does it, when is its, what is its, whats its, which one, which ones, of them,
+    of those, of these`,
   followUp: `
     how about, what about, how bout, hw about, how abt, what abt, wat about, wat abt, wbu, hbu, what if, instead,
     naman, nmn, nman, paano kung, pano kung, paano sa, pano sa, paano pag, pano pag, kung sa, na lang, nalang, nlng,
-    same, make it, i mean, i meant, ibig kong sabihin, only, too, also`,
+    same, make it, i mean, i meant, ibig kong sabihin, only, too, also, works better, be better, is better, mas ok,
+    mas okay, mas gusto, rather`,
   /** Marks a follow-up only at the start of a question. */
   conjunction: `and, or, o, but, e, eh, then, pero, tapos, saka, tsaka, at saka, kung, kapag, pag, if`,
   anyDay: `any day, another day, other days, kahit anong araw, kahit kailan, ibang araw`,
@@ -34,7 +36,8 @@ export const GRAMMAR_PHRASES = {
   anyLanguage: `any language, kahit anong wika, kahit anong language`,
   negation: `
     not, dont, cant, cannot, wont, except, other than, besides, hindi, hnd, hndi, di, ayoko, ayaw, maliban, bukod,
-    wag, huwag, missed, busy, instead of, imbes`,
+    wag, huwag, missed, busy, instead of, imbes, doesnt, didnt, couldnt, wasnt, overslept, have work, have class,
+    i work, im working, may pasok, may trabaho, may duty, cant make it, cannot make it`,
   possessive: `my, our, ko, kong, namin, naming, nmin, aking, aming, natin`,
   /** The next word is a person's name, not a place. */
   person: `
@@ -42,7 +45,7 @@ export const GRAMMAR_PHRASES = {
     lolo`,
   clockPrefix: `alas, ala`,
   clockSuffix: `oclock, o clock, ish, h, hrs`,
-  halfPast: `y medya, imedya, medya, y media, thirty, trenta, treinta`,
+  halfPast: `y medya, imedya, medya, y media, thirty, trenta, treinta, half past`,
   /** Follows a number that is not a time. */
   unit: `
     km, kms, kilometer, kilometers, kilometro, mi, mile, miles, min, mins, minute, minutes, minuto, hour, days,

@@ -5,13 +5,13 @@ export const TOPIC_PHRASES = {
     congregation, congregations, kongregasyon, simbahan, sambahan, bahay sambahan, gusaling sambahan,
     house of worship, houses of worship, place of worship, places of worship, inc, iglesia, iglesya,
     iglesia ni cristo, iglesia ni kristo, iglesya ni kristo, iglesya ni cristo, church of christ, dako,
-    dako ng pagsamba, gws`,
+    dako ng pagsamba, gws, bukas ba ang kapilya, bukas ba ang lokal`,
   worship: `
     worship, worships, worshipping, worship service, worship services, church service, church services, ws,
     pagsamba, samba, sasamba, sumamba, makasamba, makakasamba, simba, magsimba, pagtitipon, dumalo, dadalo,
     makadalo, makakadalo, madadaluhan, pagdalo, tupad, tutupad, tumupad, go to church, attend church`,
   /** Also used of other things: "bus service". */
-  service: `service, services, svc, svcs, srvc, serbisyo, serbis, attend, gathering, slot, slots`,
+  service: `service, services, svc, svcs, srvc, serbisyo, serbis, attend, gathering, slot, slots, doors close`,
   schedule: `
     schedule, schedules, sched, scheds, sked, skeds, skedyul, iskedyul, eskedyul, iskedul, skedule, timetable,
     times, timings, hours, oras, mga oras, what days, which days, what day, which day, anong araw, anong mga araw`,
@@ -29,12 +29,14 @@ export const TOPIC_PHRASES = {
     next, nxt, upcoming, soonest, soon, coming up, asap, susunod, sunod, kasunod, catch, maaabutan, maabutan, aabot,
     abot, makakaabot, aabutan, mahahabol, makakahabol, hahabol, makahabol, habol, about to start`,
   now: `now, right now, rn, at the moment, ngayon na, ngayon din, ngayon mismo, ngayong oras`,
-  earliest: `earliest, first, 1st, pinakamaaga, pinakauna, unang`,
-  latest: `latest, last, pinakahuli, huli, huling, pinakalate, pinakagabi`,
+  earliest: `earliest, first, 1st, pinakamaaga, pinakauna, unang, earlier, mas maaga`,
+  latest: `
+    latest, last, pinakahuli, huli, huling, pinakalate, pinakagabi, anything later, something later, a later,
+    later one, mas late, mas gabi`,
   when: `
     when, whens, what time, wat time, wt time, time, kailan, kelan, klan, anong oras, ano oras, anung oras,
     anu oras, anong time, nong oras, start, starts, starting, begin, begins, simula, magsisimula, nagsisimula,
-    umpisa`,
+    umpisa, tym, wat tym`,
   where: `
     where, wheres, wer, saan, saang, nasaan, nasan, asan, san, address, directions, direction, direksyon, location,
     locations, lokasyon, located, how far, gaano kalayo, distance, how to get, how do i get, how can i get,
