@@ -38,7 +38,7 @@ export const ROMAN_NUMERALS: ReadonlyMap<string, string> = new Map(
   ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'].map((numeral, index) => [numeral, String(index + 1)]),
 );
 
-/** Terms that state the kind of a place or a locale, and that people add or omit freely. GWS is group worship service. */
+/** Terms for the kind of a place or a locale, which people add or omit freely. GWS is group worship service. */
 export const DESIGNATOR_TERMS: ReadonlySet<string> = new Set([
   'barangay',
   'chapel',

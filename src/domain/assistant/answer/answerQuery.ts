@@ -1,4 +1,5 @@
 import type {Position} from '../../geo/Position';
+import {sortByNumber} from '../../search/sortByNumber';
 import type {AssistantContext} from '../AssistantContext';
 import type {AssistantQuery} from '../AssistantQuery';
 import {joinSegments} from '../messages/createSegments';
@@ -11,6 +12,7 @@ import {createNamedScope, createPlaceScope, createRadiusScope} from './SearchSco
 /** Answers query from the directory. A place or a locale that a refresh has since removed is reported as not listed. */
 export function answerQuery(query: AssistantQuery, context: AssistantContext): Answer {
   const {directory, position} = context;
+  const {deviceTimezone} = context.timeContext;
   const {location} = query;
   const messages = getMessages(context);
   const answerAround = (name: string, origin: Position) =>
@@ -31,7 +33,9 @@ export function answerQuery(query: AssistantQuery, context: AssistantContext): A
         : answerArea(query, createPlaceScope(area, context), context);
     }
     case 'locales': {
-      const [locale, ...namesakes] = location.localeIds.flatMap(localeId => directory.findLocaleById(localeId) ?? []);
+      const locales = location.localeIds.flatMap(localeId => directory.findLocaleById(localeId) ?? []);
+      // Without a position, the phone's timezone is the best sign of which namesakes are closest.
+      const [locale, ...namesakes] = sortByNumber(locales, ({timezone}) => (timezone === deviceTimezone ? 0 : 1));
       if (!locale) {
         return {segments: messages.unlisted(location.name)};
       }

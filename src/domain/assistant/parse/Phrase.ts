@@ -44,7 +44,7 @@ export function hasType(phrases: readonly Phrase[], ...types: PhraseType[]): boo
   return phrases.some(({type}) => types.includes(type));
 }
 
-/** Returns the closest phrase of the same clause before (step -1) or after (step 1) index, passing over skippedTypes. */
+/** Returns the closest phrase of the same clause before (step -1) or after (step 1) index, beyond skippedTypes. */
 export function findNeighbor(
   phrases: readonly Phrase[],
   index: number,

@@ -56,6 +56,12 @@ function removeExtensions(locales: Locale[], phrase: Phrase): Locale[] {
   return isOneFamily ? exactLocales : locales;
 }
 
+/** Returns the directory's spelling of the name in phrase, or else the user's. */
+function getSharedName(locales: Locale[], phrase: Phrase): string {
+  const typedKey = joinTerms(phrase.words);
+  return locales.find(({name}) => typedKey.startsWith(joinTerms(tokenizeText(name))))?.name ?? formatName([phrase]);
+}
+
 /** Where even the locale named after a city is filed under a suburb, the question needs the suburbs too. */
 function needsSuburbs(
   {place, localeIndexes}: IndexedPlace,
@@ -87,5 +93,7 @@ export function chooseLocation(
   const locales = localeIndexes.map(index => directory.getLocale(index));
   const localeIds = removeExtensions(locales, phrase).map(({id}) => id);
   const isVicinity = usage.isVicinity || usage.isStartingPoint;
-  return localeIds.length > 0 ? {kind: 'locales', name: formatName([phrase]), localeIds, isVicinity} : undefined;
+  return localeIds.length > 0
+    ? {kind: 'locales', name: getSharedName(locales, phrase), localeIds, isVicinity}
+    : undefined;
 }

@@ -26,8 +26,8 @@ const ROOT_PATTERNS: readonly [pattern: RegExp, word: string][] = [
   [/s[ai]mbahan/, 'sambahan'],
   [/lapit$/, 'malapit'],
 ];
-/** The plural or possessive s, and the Filipino linker. */
-const SUFFIX_PATTERNS = [/s$/, /ng$/, /g$/];
+/** The plural or possessive s, the Filipino linker, and the prefix of "panghapon". */
+const AFFIX_PATTERNS = [/s$/, /ng$/, /g$/, /^pang|g$/g];
 
 let wordsByInitial: ReadonlyMap<string, string[]> | undefined;
 
@@ -71,7 +71,7 @@ export function correctSpelling(text: string, previousText: string | undefined, 
   }
 
   const collapsedText = text.replace(/(.)\1+/g, '$1');
-  const stems = SUFFIX_PATTERNS.map(pattern => text.replace(pattern, '')).filter(
+  const stems = AFFIX_PATTERNS.map(pattern => text.replace(pattern, '')).filter(
     stem => stem.length >= MIN_CORRECTED_LENGTH,
   );
   const baseWord =

@@ -3,6 +3,8 @@ import {findClockTimes} from './findClockTimes';
 import {findNeighbor, hasType, isCapitalized, isType, NOUN_TYPES, type Phrase} from './Phrase';
 import {isNegated} from './selectRequestedPhrases';
 
+/** An unknown word this short is a particle in text abbreviation, not a subject. */
+const MAX_PARTICLE_LENGTH = 2;
 const GENERAL_QUESTION_PATTERN = /^(whats?|how|tell|ano|paano)$/;
 const ORGANIZATION_PATTERN = /^(inc|church|igles.*)$/;
 const CHURCH_NOUN_TYPES: PhraseType[] = ['locale', 'worship', 'children'];
@@ -93,7 +95,8 @@ function isBareRequest(phrases: readonly Phrase[], hasPreviousQuery: boolean): b
 }
 
 /** Tests whether a question asks about locales or their services. The fewer church words it has, the stricter. */
-export function isAboutDirectory(phrases: readonly Phrase[], hasPreviousQuery: boolean): boolean {
+export function isAboutDirectory(allPhrases: readonly Phrase[], hasPreviousQuery: boolean): boolean {
+  const phrases = allPhrases.filter(({type, text}) => type !== 'unknown' || text.length > MAX_PARTICLE_LENGTH);
   const subjectIndexes = [...phrases.keys()].filter(index => isType(phrases[index], 'otherSubject'));
   if (
     isAboutOrganization(phrases) ||

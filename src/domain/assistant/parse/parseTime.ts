@@ -8,12 +8,18 @@ const HALF_DAY_MINUTES = 12 * MINUTES_PER_HOUR;
 /** Without AM or PM, an hour below these is PM. Sunday services are mostly in the morning, others in the evening. */
 const FIRST_AM_HOUR = {sunday: 5, otherDay: 9, upperBound: 7};
 
-function isPm({hour, relation}: ClockTime, period: DayPeriod | undefined, {day}: ServiceConstraints): boolean {
+/** A weekday's 5:30 or 5:45 service is almost always the one at dawn. */
+const DAWN_SERVICE_HOUR = 5;
+
+function isPm({hour, minute, relation}: ClockTime, period: DayPeriod | undefined, {day}: ServiceConstraints): boolean {
   if (period === 'noon') {
     return hour % 12 < FIRST_AM_HOUR.otherDay;
   }
   if (period !== undefined) {
     return period === 'afternoon' || period === 'evening';
+  }
+  if (hour === DAWN_SERVICE_HOUR && minute > 0 && relation === 'at' && day?.kind === 'weekly') {
+    return false;
   }
   if (day?.kind === 'weekly' && day.daysOfWeek.every(dayOfWeek => dayOfWeek === 0)) {
     return hour % 12 < FIRST_AM_HOUR.sunday;

@@ -15,7 +15,11 @@ const REWRITES: readonly [pattern: RegExp, replacement: string][] = [
   [/(\d)(nn|ish|h|hrs|km|mi|o'?clock)\b/gi, '$1 $2'],
   [/(\d|[ap]m) *[-–] *(\d)/gi, '$1 to $2'],
   [/\balas?(\d|una|dos|tres|ku?watro|singko|sais|si?yete|otso|nu?webe|di?yes|onse)/gi, 'alas $1'],
+  [/\b([ap])\.m\b\.?/gi, '$1m'],
   [/@/g, ' at '],
+  [/\b(h[ae]){3,}h?\b/gi, 'haha'],
+  // The verb without its subject would read as the morning.
+  [/(^|\b(?:and|but|so) )am (?!service|ws|samba|worship)/gi, '$1i am '],
   // A contraction that would read as Wednesday.
   [/\bwe['’]d\b/gi, 'we would'],
   // A greeting without its first word.

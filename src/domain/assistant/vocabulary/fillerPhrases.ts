@@ -28,7 +28,10 @@ export const FILLER_PHRASES = {
     with kids, with the kids, with my children, with our kids, and my kids, because, since, while, though, anyway,
     whether, much, lot, right, new, ahead, sharp, etc, cant find, cannot find, couldnt find, dont know, do not know,
     not sure, dont want to miss, cant miss, cannot miss, dont mind, there a, there an, there be, there still, d, da,
-    dis, im looking, im trying, and am, am looking, am new, first of all, between`,
+    dis, im looking, im trying, and am, am looking, am new, first of all, between, not too early, not too late,
+    next month, next year, thru, gimme, lemme, idk, uhm, okie, oki, hiya, mate, buddy, inquire, inquiring, inquiry,
+    advise, inform, display, lookup, discover, require, requires, seek, seeking, offering, conduct, conducts,
+    featuring, delivered, preached, hosted, hosts, occur, situated, remind me what, remind me when, or so`,
   filipino: `
     ang, ung, yung, yong, iyong, yun, yon, iyon, yan, iyan, ito, itong, eto, ay, na, n, pa, pang, p, po, poh, pong,
     pow, ho, hong, opo, oo, ba, b, bang, bah, nga, ngang, kaya, kayang, kya, din, rin, ding, ring, daw, raw, lang,
@@ -55,5 +58,7 @@ export const FILLER_PHRASES = {
     mam, uy, oy, hoy, ui, naku, sige, cge, sge, ayos, pasensya, pasensiya, ako ngayon, kami ngayon,
     kasama ang mga bata, kasama mga bata, na bukas, bukas pa, bukas na ba, agad, kaagad, sa wakas, sa ngayon,
     sa palagay, hindi sigurado, hindi ako sigurado, di ako sure, di ko sure, hindi po ba, di po ba, unang beses,
-    pakituro`,
+    pakituro, paturo, sabihan, maitanong, ipaalam, makapagtanong, makikisuyo, kasalukuyang, sadya, gamitin,
+    ginagamit, nagdaraos, idaraos, isinasagawa, gagawing, nakatakda, nakatakdang, takdang, nakalista, nakalistang,
+    dba, dn, nyu, kau, aqo, aku, meon, myron, mayron, ganyan, pla, nio, naghanap`,
 };

@@ -27,7 +27,8 @@ export const TOPIC_PHRASES = {
     walking distance, not far, not too far, hindi malayo, di malayo`,
   next: `
     next, nxt, upcoming, soonest, soon, coming up, asap, susunod, sunod, kasunod, catch, maaabutan, maabutan, aabot,
-    abot, makakaabot, aabutan, mahahabol, makakahabol, hahabol, makahabol, habol, about to start`,
+    abot, makakaabot, aabutan, mahahabol, makakahabol, hahabol, makahabol, habol, about to start, humahabol,
+    humabol, maihahabol`,
   now: `now, right now, rn, at the moment, ngayon na, ngayon din, ngayon mismo, ngayong oras`,
   earliest: `earliest, first, 1st, pinakamaaga, pinakauna, unang, earlier, mas maaga`,
   latest: `

@@ -48,7 +48,8 @@ export const UNRELATED_PHRASES = {
     mormon, lds, jehovah, born again, simbang gabi, terms of service, your service, work schedule, sleep schedule,
     my schedule, schedule ko, sched ko, schedule a, schedule an, schedule my, parking, paradahan, what to do,
     things to do, how many hours, service charge, the time in, samba dance, sign up, sign in, log in,
-    schedule ng biyahe, schedule ng pasok, oras ng biyahe, oras ng pasok`,
+    schedule ng biyahe, schedule ng pasok, oras ng biyahe, oras ng pasok, ang english ng, ang tagalog ng,
+    anong english ng, anong tagalog ng, ano sa english, ano sa tagalog`,
   /** Areas that the directory has no place for. */
   wideArea: `
     luzon, visayas, mindanao, bicol, bikol, calabarzon, mimaropa, cordillera, asia, asya, europe, europa, africa,
