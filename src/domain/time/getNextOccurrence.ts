@@ -1,6 +1,6 @@
 import {countDaysUntil} from './localTime';
-import {DAYS_PER_WEEK} from './timeUnits';
-import {getLocalTime, getTimestampMs, type TimezoneRules} from './timezoneRules';
+import {DAYS_PER_WEEK, MS_PER_DAY} from './timeUnits';
+import {getTimestampMs, type TimezoneRules} from './timezoneRules';
 
 export interface WeeklyTime {
   /** 0 is Sunday. */
@@ -23,7 +23,8 @@ export function getNextOccurrence(weeklyTime: WeeklyTime, nowMs: number, rules: 
     epochDay,
   });
 
-  const currentEpochDay = getLocalTime(nowMs, timezone, rules).epochDay;
-  const occurrence = getOccurrenceOn(currentEpochDay + countDaysUntil(currentEpochDay, dayOfWeek));
+  // No zone is a full day behind UTC, so every wall-clock time before this date has passed.
+  const earliestEpochDay = Math.floor(nowMs / MS_PER_DAY) - 1;
+  const occurrence = getOccurrenceOn(earliestEpochDay + countDaysUntil(earliestEpochDay, dayOfWeek));
   return occurrence.startMs > nowMs ? occurrence : getOccurrenceOn(occurrence.epochDay + DAYS_PER_WEEK);
 }

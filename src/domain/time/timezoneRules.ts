@@ -10,6 +10,22 @@ export interface TimezoneRules {
   get(timezone: string): OffsetTable | undefined;
 }
 
+/** Returns how many of transitions are at or before timestampMs, by binary search. */
+function countPastTransitions(transitions: OffsetTable['transitions'], timestampMs: number): number {
+  let lowIndex = 0;
+  let highIndex = transitions.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const transitionMs = transitions[middleIndex]?.[0] ?? Infinity;
+    if (transitionMs <= timestampMs) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return lowIndex;
+}
+
 /** Returns the UTC offset of timezone at timestampMs, in minutes. */
 export function getUtcOffsetMin(timestampMs: number, timezone: string, rules: TimezoneRules): number {
   const table = rules.get(timezone);
@@ -17,14 +33,8 @@ export function getUtcOffsetMin(timestampMs: number, timezone: string, rules: Ti
     throw new Error(`No offset table for timezone "${timezone}"`);
   }
 
-  let offsetMin = table.initialOffsetMin;
-  for (const [transitionMs, nextOffsetMin] of table.transitions) {
-    if (transitionMs > timestampMs) {
-      break;
-    }
-    offsetMin = nextOffsetMin;
-  }
-  return offsetMin;
+  const {transitions, initialOffsetMin} = table;
+  return transitions[countPastTransitions(transitions, timestampMs) - 1]?.[1] ?? initialOffsetMin;
 }
 
 /** Returns the wall-clock time in timezone at timestampMs. */
