@@ -14,10 +14,24 @@ const ES_MODULE_PACKAGES = [
   'tinyqueue',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
+  // The first screen test in a worker also transforms React Native, which takes long with an empty cache.
+  testTimeout: 120_000,
+  projects: [
+    {...sharedConfig, displayName: 'ios', testMatch: ['**/*.test.ts?(x)']},
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+      testMatch: ['<rootDir>/test/acceptance/*.test.tsx'],
+    },
+  ],
 };

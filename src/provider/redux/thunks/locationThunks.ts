@@ -19,7 +19,8 @@ function updateFix(): AppThunk<Promise<void>> {
     dispatch(locationChanged({status: 'locating'}));
     try {
       const fix = await fixRequest.runOrJoin(() => services.location.getFix());
-      if (getState().location.status !== 'denied') {
+      // Permission can be withdrawn during the wait.
+      if (getState().location.status === 'locating') {
         const isCurrent = fix !== undefined && isFixCurrent(fix, services.device.getNowMs());
         dispatch(locationChanged({status: isCurrent ? 'located' : 'unavailable', fix}));
       }
@@ -35,11 +36,13 @@ export function requestLocationPermission(): AppThunk<Promise<boolean>> {
 }
 
 function applyPermission(pendingPermission: Promise<LocationPermission>): AppThunk<Promise<boolean>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     try {
       const permission = await pendingPermission;
-      if (permission === 'denied') {
-        dispatch(locationChanged({status: 'denied', fix: undefined}));
+      if (permission !== 'granted') {
+        // On Android a check reports an earlier refusal as undetermined.
+        const isDenied = permission === 'denied' || getState().location.status === 'denied';
+        dispatch(locationChanged({status: isDenied ? 'denied' : 'idle', fix: undefined}));
       }
       return permission === 'granted';
     } catch (error) {
