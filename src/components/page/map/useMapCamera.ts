@@ -1,50 +1,53 @@
-import {useMemo, useState} from 'react';
-import type {Position} from '../../../domain/geo/Position';
-import {getBoundsAround} from '../../../domain/map/getBoundsAround';
+import {useState} from 'react';
+import type {Bounds, Position} from '../../../domain/geo/Position';
 import {getEnclosingBounds} from '../../../domain/map/getEnclosingBounds';
+import {getUserViewBounds} from '../../../domain/map/getUserViewBounds';
 import type {Place} from '../../../domain/search/Place';
+import {useDirectory} from '../../../hooks/dataset/useDirectory';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux/reduxHooks';
 import {selectCurrentPosition} from '../../../provider/redux/slices/locationSlice';
 import {locateDevice} from '../../../provider/redux/thunks/locationThunks';
 
-const USER_VIEW_RADIUS_KM = 4;
+interface CameraTarget {
+  /** The value of the place parameter when this target was set. */
+  place: Place | undefined;
+  /** Undefined until there is a place or a position to show. */
+  bounds: Bounds | undefined;
+}
 
 /** The camera shows the latest of: the whole dataset, the first known position, a searched place, a locate-me tap. */
 export function useMapCamera(pins: readonly Position[], place: Place | undefined) {
   const dispatch = useAppDispatch();
+  const directory = useDirectory();
   const userPosition = useAppSelector(selectCurrentPosition);
   const locationStatus = useAppSelector(state => state.location.status);
-  const [target, setTarget] = useState<{place?: Place; position?: Position}>({place});
+  const [target, setTarget] = useState<CameraTarget>({place, bounds: place?.bounds});
+  // Computed once, so that a dataset refresh does not move the camera.
+  const [datasetBounds] = useState(() => getEnclosingBounds(pins));
   const [hasTappedLocate, setHasTappedLocate] = useState(false);
 
   if (place !== target.place) {
-    setTarget({place});
+    setTarget({place, bounds: place?.bounds});
     setHasTappedLocate(false);
-  } else if (userPosition && !target.place && !target.position) {
-    setTarget({position: userPosition});
+  } else if (userPosition && !target.bounds) {
+    setTarget({place, bounds: getUserViewBounds(directory, userPosition)});
   }
-
-  const targetBounds = useMemo(
-    () => (target.position ? getBoundsAround(target.position, USER_VIEW_RADIUS_KM) : target.place?.bounds),
-    [target],
-  );
-  // Computed once, so that a dataset refresh does not move the camera.
-  const [datasetBounds] = useState(() => getEnclosingBounds(pins));
 
   const centerOnUser = async () => {
     setHasTappedLocate(true);
     if (userPosition) {
-      setTarget({place, position: userPosition});
+      setTarget({place, bounds: getUserViewBounds(directory, userPosition)});
     }
     const position = await dispatch(locateDevice());
     if (position) {
+      const bounds = getUserViewBounds(directory, position);
       // A place that was chosen during the wait keeps the camera.
-      setTarget(currentTarget => (currentTarget.place === place ? {place, position} : currentTarget));
+      setTarget(currentTarget => (currentTarget.place === place ? {place, bounds} : currentTarget));
     }
   };
 
   return {
-    cameraBounds: targetBounds ?? datasetBounds,
+    cameraBounds: target.bounds ?? datasetBounds,
     userPosition,
     locateStatus: hasTappedLocate ? locationStatus : 'idle',
     locateUser: () => void centerOnUser(),
