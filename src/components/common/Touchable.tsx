@@ -38,7 +38,15 @@ export function Touchable({style, onPress, ...otherProps}: TouchableProps) {
 
   // A swipe cancels only gesture-handler's Pressable. React Native's would still fire when the finger lifts.
   if (swipeActionProps) {
-    return <GesturePressable {...pressableProps} {...swipeActionProps} />;
+    return (
+      <GesturePressable
+        {...pressableProps}
+        {...swipeActionProps}
+        // Only React Native's own components translate aria props for the native view.
+        accessibilityLabel={otherProps['aria-label']}
+        accessibilityState={{checked: otherProps['aria-checked']}}
+      />
+    );
   }
   return <Pressable {...pressableProps} />;
 }

@@ -20,7 +20,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const selectedName = state.routeNames[state.index];
 
   return (
-    <Container role="tablist" style={{paddingBottom: insets.bottom}}>
+    <Container role="tablist" testID="main-tabs" style={{paddingBottom: insets.bottom}}>
       {TAB_ITEMS.map(({name, icon, selectedIcon}) => (
         <TabBarItem
           key={name}

@@ -3,7 +3,7 @@ import Toast from 'react-native-toast-message';
 
 const UNDO_VISIBILITY_MS = 8000;
 
-export const SAVE_FAILED_MESSAGE = "Couldn't save this change. Please try again.";
+export const SAVE_FAILED_MESSAGE = 'Couldn’t save this change. Please try again.';
 
 export interface ToastContent {
   message: string;

@@ -4,5 +4,5 @@ import {useServices} from './useServices';
 export function useOpenAppSettings(): () => void {
   const {externalApps} = useServices();
   return () =>
-    runWithErrorToast(() => externalApps.openAppSettings(), "Couldn't open Settings. Open it from your home screen.");
+    runWithErrorToast(() => externalApps.openAppSettings(), 'Couldn’t open Settings. Open it from your home screen.');
 }

@@ -15,6 +15,6 @@ export function useOpenDirections(destination: Position): () => void {
   return () =>
     runWithErrorToast(
       navigationApp === 'apple' ? openAppleMaps : openGoogleMaps,
-      "Couldn't open directions. Install a maps app or a browser.",
+      'Couldn’t open directions. Install a maps app or a browser.',
     );
 }

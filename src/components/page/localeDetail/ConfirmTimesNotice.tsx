@@ -9,7 +9,7 @@ interface Props {
 
 export function ConfirmTimesNotice({sourceUrl}: Props) {
   const {externalApps} = useServices();
-  const openListing = (url: string) => runWithErrorToast(() => externalApps.openUrl(url), "Couldn't open the listing.");
+  const openListing = (url: string) => runWithErrorToast(() => externalApps.openUrl(url), 'Couldn’t open the listing.');
 
   return (
     <InsetNotice

@@ -16,7 +16,7 @@ export function ShareButton({locale}: Props) {
   const shareLocale = () =>
     runWithErrorToast(
       () => externalApps.shareText(formatShareText(locale, uses24HourClock)),
-      "Couldn't share. Please try again.",
+      'Couldn’t share. Please try again.',
     );
 
   return <IconButton icon="share-variant-outline" label="Share" onPress={shareLocale} />;

@@ -42,7 +42,7 @@ export function useAddToCalendar(locale: Locale) {
       pendingKeys.current.add(eventKey);
       runWithErrorToast(
         () => writeEvent(occurrence).finally(() => pendingKeys.current.delete(eventKey)),
-        "Couldn't add the event. Please try again.",
+        'Couldn’t add the event. Please try again.',
       );
     }
   };

@@ -19,7 +19,7 @@ function getOriginState(params: TabParamList['Nearby'], {status, fix}: LocationS
   if (status === 'denied') {
     return {status: 'denied'};
   }
-  if (!params?.usesDevicePosition) {
+  if (!params?.usesDevicePosition || status === 'idle') {
     return {status: 'notRequested'};
   }
   // An expired fix is used, with a label, only after a request for a new one has failed.

@@ -33,7 +33,7 @@ export function DeliveryNotice() {
       message: 'Reminders may ring late on this phone.',
       action: {
         label: 'Turn on exact alarms',
-        onPress: () => runWithErrorToast(() => notifier.openExactAlarmSettings(), "Couldn't open Settings."),
+        onPress: () => runWithErrorToast(() => notifier.openExactAlarmSettings(), 'Couldn’t open Settings.'),
       },
     },
   };

@@ -1,4 +1,5 @@
 import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import styled from 'styled-components/native';
 import {Icon} from '../../common/Icon';
@@ -26,12 +27,14 @@ export function SwipeToDeleteRow({name, onDelete, children}: Props) {
   };
 
   const renderDeleteButton = () => (
-    <DeleteButton aria-label={`Delete ${name}`} aria-hidden={!isOpen} onPress={onDelete}>
-      <Icon name="trash-can-outline" color="onDanger" />
-      <ThemedText variant="caption" weight="bold" color="onDanger">
-        {DELETE_ACTION.label}
-      </ThemedText>
-    </DeleteButton>
+    <View aria-hidden={!isOpen}>
+      <DeleteButton aria-label={`Delete ${name}`} onPress={onDelete}>
+        <Icon name="trash-can-outline" color="onDanger" />
+        <ThemedText variant="caption" weight="bold" color="onDanger">
+          {DELETE_ACTION.label}
+        </ThemedText>
+      </DeleteButton>
+    </View>
   );
 
   return (
@@ -53,6 +56,7 @@ const OpaqueBackground = styled.View`
 `;
 
 const DeleteButton = styled(Touchable)`
+  flex: 1;
   align-items: center;
   justify-content: center;
   min-width: 88px;

@@ -21,12 +21,19 @@ interface Props {
   onPress: () => void;
 }
 
+function formatPlaceArea({kind, name, region, countryName}: Place): string | undefined {
+  switch (kind) {
+    case 'city':
+      return joinDefined([region !== name && region, countryName], ', ');
+    case 'region':
+      return `Region, ${countryName}`;
+    case 'country':
+      return undefined;
+  }
+}
+
 export function PlaceRow({place, query, target, onPress}: Props) {
-  const area = joinDefined(
-    [place.region !== place.name && place.region, place.kind !== 'country' && place.countryName],
-    ', ',
-  );
-  const subtitle = joinDefined([area, formatCount(place.localeCount, 'locale')], ' · ');
+  const subtitle = joinDefined([formatPlaceArea(place), formatCount(place.localeCount, 'locale')], ' · ');
 
   return (
     <ListRow>

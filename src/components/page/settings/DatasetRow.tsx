@@ -16,7 +16,7 @@ import {SavedDataNotice} from '../../section/SavedDataNotice';
 const RESULT_MESSAGES: Record<RefreshResult, string> = {
   updated: 'Locales updated',
   unchanged: 'Your data is up to date',
-  failed: "Couldn't refresh. Try again later.",
+  failed: 'Couldn’t refresh. Try again later.',
 };
 
 export function DatasetRow() {
