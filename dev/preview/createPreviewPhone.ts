@@ -4,6 +4,7 @@ import type {Scenario} from './scenarioSchema';
 
 const CLOCK_INTERVAL_MS = 250;
 const LOCATION_TIMEOUT_MS = 2000;
+const EXPIRED_FIX_AGE_MS = 45 * MS_PER_MINUTE;
 const LOCATION_PROMPT_KEY = 'hasPromptedForLocation';
 const CALENDAR_RESULTS = {granted: 'added', denied: 'denied', missing: 'noCalendar'} as const;
 
@@ -54,7 +55,11 @@ function configureLocation({location}: FakePhone, scenario: Scenario): void {
     return requestPermission();
   };
 
-  if (scenario.location === 'timeout') {
+  if (scenario.location === 'expired') {
+    location.fixAgeMs = EXPIRED_FIX_AGE_MS;
+  } else if (scenario.location === 'pending') {
+    location.getFix = () => new Promise(() => {});
+  } else if (scenario.location === 'timeout') {
     location.getFix = () => new Promise(resolve => setTimeout(() => resolve(undefined), LOCATION_TIMEOUT_MS));
   }
 }

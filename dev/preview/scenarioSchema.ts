@@ -22,7 +22,7 @@ export const scenarioSchema = z.object({
   now: instantSchema.default(() => Date.now()),
   timezone: z.string().default('Asia/Manila'),
   units: z.enum(['metric', 'imperial']).default('metric'),
-  location: z.enum(['granted', 'denied', 'timeout']).default('granted'),
+  location: z.enum(['granted', 'denied', 'timeout', 'pending', 'expired']).default('granted'),
   notifications: z.enum(['granted', 'denied', 'inexact']).default('granted'),
   calendar: z.enum(['granted', 'denied', 'missing']).default('granted'),
   network: z.enum(['online', 'offline']).default('online'),

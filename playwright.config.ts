@@ -1,0 +1,23 @@
+import {defineConfig} from '@playwright/test';
+import {findChromiumPath} from './test/browser/support/findChromiumPath';
+
+const PORT = 5199;
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  timeout: 90_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  projects: [
+    {name: 'tests', testMatch: '*.spec.ts'},
+    {name: 'screenshots', testMatch: 'captureScreenshots.ts'},
+  ],
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    viewport: {width: 390, height: 844},
+    contextOptions: {reducedMotion: 'reduce'},
+    launchOptions: {executablePath: findChromiumPath()},
+  },
+  webServer: {command: `npm run dev -- --port ${PORT}`, port: PORT, timeout: 120_000},
+});
