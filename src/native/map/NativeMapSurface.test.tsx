@@ -149,7 +149,7 @@ describe('camera', () => {
     expect(mockAnimateToRegion.mock.calls).toEqual([[matchRegion(35.7, 139.7), 350]]);
   });
 
-  it('repeats a move that Android dropped while it reattached the map', async () => {
+  it('repeats a move that Android dropped before a remounted map was ready', async () => {
     const updateSurface = await renderSurface();
     const {initialRegion} = getMapView().props;
     await updateSurface({cameraBounds: getBoundsAround(TOKYO, 5)});

@@ -23,7 +23,7 @@ export function useNativeCamera(
   const isMovePendingRef = useRef(false);
   // The target of the move in progress, or else the last camera that the map reported.
   const [camera, setCamera] = useState(() => getCameraForBounds(cameraBounds, viewport, pins));
-  // Android reports ready again each time it reattaches the map, and drops the moves that arrive before that.
+  // A map that is mounted again reports ready again, and Android drops the moves that arrive before that.
   const [readyCount, setReadyCount] = useState(0);
   const selectedPin = selectedPinIndex === undefined ? undefined : pins[selectedPinIndex];
 
