@@ -14,8 +14,17 @@ export const NAME_PART_COUNT = 3;
 export interface NameIndex {
   /** Sorted search keys: each name, and each run of up to MAX_PHRASE_WORD_COUNT of its words. */
   keys: string[];
-  /** The occurrences of each key, encoded as recordIndex * NAME_PART_COUNT + NAME_PART to keep the JSON small. */
-  postings: number[][];
+  /**
+   * The occurrences of all keys in order, each encoded as recordIndex * NAME_PART_COUNT + NAME_PART.
+   * One flat array parses faster than an array per key.
+   */
+  postings: number[];
+  /** The offset in postings of each key's first occurrence. */
+  postingOffsets: number[];
+}
+
+export function listPostings({postings, postingOffsets}: NameIndex, keyIndex: number): number[] {
+  return postings.slice(postingOffsets[keyIndex], postingOffsets[keyIndex + 1]);
 }
 
 function forEachPhrase(name: string, processPhrase: (tokens: readonly Token[], namePart: number) => void): void {
@@ -55,12 +64,13 @@ export async function buildNameIndex(namesByRecord: readonly string[][]): Promis
   await yieldToEventLoop();
 
   // Sorting the keys of each initial separately keeps every synchronous step short.
-  const index: NameIndex = {keys: [], postings: []};
+  const index: NameIndex = {keys: [], postings: [], postingOffsets: []};
   const keysByInitial = groupItems(postingsByKey.keys(), key => key.charAt(0));
   const appendKeys = (initial: string) => {
     for (const key of keysByInitial.get(initial)?.sort() ?? []) {
       index.keys.push(key);
-      index.postings.push(postingsByKey.get(key) ?? []);
+      index.postingOffsets.push(index.postings.length);
+      postingsByKey.get(key)?.forEach(posting => index.postings.push(posting));
     }
   };
   await forEachInBatches([...keysByInitial.keys()].sort(), appendKeys, SORT_BATCH_SIZE);

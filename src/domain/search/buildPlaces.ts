@@ -47,7 +47,7 @@ function createEntry(kind: PlaceKind, members: Group<PlaceMember>, countryNames:
   };
 }
 
-/** Derives the countries, regions and cities of a dataset from its locales. */
+/** Derives the countries, regions and cities of a dataset from its locales, the largest of each kind first. */
 export async function buildPlaces({
   locales,
   countryNames,
@@ -59,7 +59,7 @@ export async function buildPlaces({
   const addEntries = async (kind: PlaceKind, groups: Iterable<Group<PlaceMember>>) => {
     await yieldToEventLoop();
     await forEachInBatches(
-      [...groups],
+      [...groups].sort((first, second) => second.length - first.length),
       group => entries.push(createEntry(kind, group, countryNames)),
       PLACE_BATCH_SIZES[kind],
     );

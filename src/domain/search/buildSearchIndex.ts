@@ -18,6 +18,7 @@ export interface IndexedPlace {
  */
 export interface SearchIndex {
   localeCount: number;
+  /** Countries, regions and then cities, each by descending localeCount. */
   places: IndexedPlace[];
   names: NameIndex;
 }
@@ -25,6 +26,10 @@ export interface SearchIndex {
 /** Returns the place at recordIndex, or undefined when the record is a locale. */
 export function getIndexedPlace(index: SearchIndex, recordIndex: number): IndexedPlace | undefined {
   return recordIndex < index.localeCount ? undefined : index.places[recordIndex - index.localeCount];
+}
+
+export function findPlaceById(index: SearchIndex, placeId: string): IndexedPlace | undefined {
+  return index.places.find(({place}) => place.id === placeId);
 }
 
 function listAncestorIds(placeId: string): string[] {

@@ -1,12 +1,12 @@
 import type {LocaleDirectory} from '../dataset/LocaleDirectory';
 import {getDistanceKm} from '../geo/getDistanceKm';
 import type {Position} from '../geo/Position';
-import {groupItems} from './groupItems';
 import type {Place} from './Place';
 import {sortByNumber} from './sortByNumber';
 
 const NEARBY_CITY_COUNT = 3;
 const NEARBY_CITY_RADIUS_KM = 150;
+const KM_PER_LATITUDE_DEGREE = 111;
 const POPULAR_CITY_COUNT = 2;
 const POPULAR_PLACE_COUNT = 6;
 
@@ -19,25 +19,22 @@ export interface SuggestedPlaces {
 
 function listNearbyCities(cities: Place[], origin: Position): Place[] {
   const getCityDistanceKm = ({center}: Place) => getDistanceKm(origin, center);
-  const citiesInRadius = cities.filter(city => getCityDistanceKm(city) <= NEARBY_CITY_RADIUS_KM);
+  // The latitude rules out most cities at a fraction of the cost of a distance.
+  const citiesInRadius = cities
+    .filter(({center}) => Math.abs(center.lat - origin.lat) * KM_PER_LATITUDE_DEGREE <= NEARBY_CITY_RADIUS_KM)
+    .filter(city => getCityDistanceKm(city) <= NEARBY_CITY_RADIUS_KM);
   return sortByNumber(citiesInRadius, getCityDistanceKm).slice(0, NEARBY_CITY_COUNT);
-}
-
-function listLargestPlaces(places: Place[], count: number): Place[] {
-  return sortByNumber(places, ({localeCount}) => -localeCount).slice(0, count);
 }
 
 /** Returns the places to offer before the user types a query. */
 export function listSuggestedPlaces(directory: LocaleDirectory, origin: Position | undefined): SuggestedPlaces {
   const places = directory.getSearchIndex().places.map(({place}) => place);
-  const placesByKind = groupItems(places, ({kind}) => kind);
-  const cities = placesByKind.get('city') ?? [];
+  const cities = places.filter(({kind}) => kind === 'city');
+  const countries = places.filter(({kind}) => kind === 'country');
   const nearbyCities = origin ? listNearbyCities(cities, origin) : [];
-  const otherCities = cities.filter(city => !nearbyCities.includes(city));
-  const popularCities = listLargestPlaces(otherCities, POPULAR_CITY_COUNT);
-  const popularCountries = listLargestPlaces(
-    placesByKind.get('country') ?? [],
-    POPULAR_PLACE_COUNT - popularCities.length,
-  );
-  return {nearbyCities, popularPlaces: [...popularCities, ...popularCountries]};
+  const popularCities = cities
+    .slice(0, POPULAR_CITY_COUNT + NEARBY_CITY_COUNT)
+    .filter(city => !nearbyCities.includes(city))
+    .slice(0, POPULAR_CITY_COUNT);
+  return {nearbyCities, popularPlaces: [...popularCities, ...countries].slice(0, POPULAR_PLACE_COUNT)};
 }

@@ -1,4 +1,4 @@
-import {NAME_PART, NAME_PART_COUNT, type NameIndex} from './buildNameIndex';
+import {listPostings, NAME_PART, NAME_PART_COUNT, type NameIndex} from './buildNameIndex';
 import {findEqualKeys, findKeysByPrefix, listCorrections} from './findKeys';
 import {listSpellingKeys} from './searchKeys';
 import type {Token} from './tokenizeText';
@@ -27,7 +27,7 @@ function addMatches(
   getTier: (namePart: number) => number,
 ) {
   for (const keyIndex of keyIndexes) {
-    index.postings[keyIndex]?.forEach(posting => {
+    listPostings(index, keyIndex).forEach(posting => {
       keepBestScore(tiers, Math.floor(posting / NAME_PART_COUNT), getTier(posting % NAME_PART_COUNT));
     });
   }
