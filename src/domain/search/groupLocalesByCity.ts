@@ -2,7 +2,7 @@ import type {Locale} from '../dataset/datasetSchema';
 import {forEachInBatches} from '../dataset/forEachInBatches';
 import {getDistanceKm} from '../geo/getDistanceKm';
 import {groupItems, type Group} from './groupItems';
-import {isWithinOneEdit} from './isWithinOneEdit';
+import {isWithinEditDistance} from './isWithinEditDistance';
 
 const BATCH_SIZE = 10;
 const MAX_MERGE_DISTANCE_KM = 10;
@@ -29,7 +29,7 @@ function isMisspelling([{cityKey}]: City, [largerCityMember]: City): boolean {
   return (
     cityKey.length >= MIN_MISSPELLED_KEY_LENGTH &&
     cityKey[0] === largerCityMember.cityKey[0] &&
-    isWithinOneEdit(cityKey, largerCityMember.cityKey)
+    isWithinEditDistance(cityKey, largerCityMember.cityKey, 1)
   );
 }
 

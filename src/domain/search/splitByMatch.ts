@@ -1,4 +1,4 @@
-import {isWithinOneEdit} from './isWithinOneEdit';
+import {isWithinEditDistance} from './isWithinEditDistance';
 import {listSpellingKeys} from './searchKeys';
 import {normalizeWord, tokenizeText, type Token} from './tokenizeText';
 
@@ -12,9 +12,10 @@ export interface TextSegment {
 type TextRange = Pick<Token, 'startIndex' | 'endIndex'>;
 type KeyPredicate = (textKey: string, queryKey: string) => boolean;
 
+const isWholeMatch: KeyPredicate = (textKey, queryKey) => textKey === queryKey;
 const isPrefixMatch: KeyPredicate = (textKey, queryKey) => textKey.startsWith(queryKey);
 const isTypoMatch: KeyPredicate = (textKey, queryKey) =>
-  queryKey.length >= MIN_TYPO_LENGTH && isWithinOneEdit(textKey, queryKey);
+  queryKey.length >= MIN_TYPO_LENGTH && isWithinEditDistance(textKey, queryKey, 1);
 
 /** Returns the offset in text at which token ends once its last untypedCount letters are left out. */
 function getTypedEndIndex(text: string, token: Token, untypedCount: number): number {
@@ -41,18 +42,25 @@ function matchLeadingTokens(text: string, tokens: Token[], queryKeys: string[], 
   return [];
 }
 
-function findMatchRanges(text: string, queryTokens: Token[]): TextRange[] {
+/** Returns the ranges of text that match phrase by isLiteralMatch, or else with one typo. */
+function findPhraseRanges(text: string, phrase: Token[], isLiteralMatch: KeyPredicate): TextRange[] {
   const textTokens = tokenizeText(text);
-  const findPhrase = (phrase: Token[]) => {
-    const queryKeys = listSpellingKeys(phrase);
-    const findWith = (isMatch: KeyPredicate) =>
-      textTokens.flatMap((_, index) => matchLeadingTokens(text, textTokens.slice(index), queryKeys, isMatch));
-    const literalRanges = findWith(isPrefixMatch);
-    return literalRanges.length > 0 ? literalRanges : findWith(isTypoMatch);
-  };
+  const queryKeys = listSpellingKeys(phrase);
+  const findRanges = (isMatch: KeyPredicate) =>
+    textTokens.flatMap((_, index) => matchLeadingTokens(text, textTokens.slice(index), queryKeys, isMatch));
+  const literalRanges = findRanges(isLiteralMatch);
+  return literalRanges.length > 0 ? literalRanges : findRanges(isTypoMatch);
+}
 
-  const phraseRanges = queryTokens.length > 1 ? findPhrase(queryTokens) : [];
-  return phraseRanges.length > 0 ? phraseRanges : queryTokens.flatMap(token => findPhrase([token]));
+function findMatchRanges(text: string, queryTokens: Token[]): TextRange[] {
+  const phraseRanges = queryTokens.length > 1 ? findPhraseRanges(text, queryTokens, isPrefixMatch) : [];
+  if (phraseRanges.length > 0) {
+    return phraseRanges;
+  }
+  // Only the last word of a query can be incomplete.
+  return queryTokens.flatMap(token =>
+    findPhraseRanges(text, [token], token === queryTokens.at(-1) ? isPrefixMatch : isWholeMatch),
+  );
 }
 
 /** Splits text into consecutive segments and marks those that query matches, as a phrase or else word by word. */
