@@ -16,7 +16,21 @@ export type DayPeriod = 'dawn' | 'morning' | 'noon' | 'afternoon' | 'evening';
 export type DayOffset = 0 | 1 | 2;
 
 export type DayConstraint =
-  {kind: 'relative'; dayOffsets: readonly DayOffset[]} | {kind: 'weekly'; daysOfWeek: readonly number[]};
+  | {kind: 'relative'; dayOffsets: readonly DayOffset[]}
+  | {kind: 'weekly'; daysOfWeek: readonly number[]}
+  /** A StatedDate that falls in the coming week, dayOffset days after today. */
+  | {kind: 'date'; epochDay: number; dayOffset: number};
+
+export interface CalendarDay {
+  kind: 'day';
+  dayOfMonth: number;
+  /** 1 is January. */
+  month?: number;
+  year?: number;
+}
+
+/** A calendar date as a question words it. A month, a range, a movable holiday and "2/3" are unspecific. */
+export type StatedDate = CalendarDay | {kind: 'nextWeek'} | {kind: 'unspecific'};
 
 /** after and before exclude the stated time. from and until include it. */
 export type TimeRelation = 'at' | 'around' | 'after' | 'from' | 'before' | 'until';
@@ -41,6 +55,8 @@ export interface ServiceConstraints {
   languages?: readonly string[];
   audience?: Audience;
   day?: DayConstraint;
+  /** answerQuery resolves it to a day, or asks for one. */
+  date?: StatedDate;
   time?: TimeConstraint;
 }
 

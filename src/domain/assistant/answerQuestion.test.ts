@@ -79,7 +79,12 @@ describe('answerQuestion', () => {
     [
       'a week by day',
       'acacia schedule',
-      'Here is the weekly schedule of Acacia (Metro Manila):\nThursday: 7:30 PM (Filipino)\nSunday: 6:00 AM (Filipino), 8:00 AM (Children, Filipino)',
+      'Here is the weekly schedule for Acacia (Metro Manila):\n\nThursday\n7:30 PM · Filipino\n\nSunday\n6:00 AM · Filipino\n8:00 AM · Children · Filipino',
+    ],
+    [
+      'a group of days in a place',
+      'midweek service in metro manila',
+      'In Metro Manila, you can attend a midweek service at Acacia, 1.0 km from you. It starts tomorrow at 7:30 PM.',
     ],
     [
       'a distant result with its distance',
@@ -94,12 +99,12 @@ describe('answerQuestion', () => {
     [
       'the closest alternative',
       'english service on friday',
-      'I found no English service on Friday near you. The closest alternative is an English service on Sunday at 10:00 AM at Molave, 3.0 km from you.',
+      'I couldn’t find an English service on Friday near you. The closest alternative is an English service on Sunday at 10:00 AM at Molave, 3.0 km from you.',
     ],
     [
       'a shared name with its regions',
       'san jose schedule',
-      '2 locales share the name San Jose. They include those in Lipa, Batangas; Capas, Tarlac.',
+      'There are 2 locales named San Jose. You can find one in:\n• Lipa, Batangas\n• Capas, Tarlac',
     ],
     [
       'a missing schedule',
@@ -131,6 +136,16 @@ describe('answerQuestion', () => {
       text: 'Ang pinakamalapit na may pagsamba sa Ingles ay ang Molave, 3.0 km mula sa iyo. Magsisimula ito sa Linggo nang 10:00 AM.',
       cardLabels: ['molave 10:00'],
     });
+  });
+
+  it('says that a schedule is the nearest locale’s when the question names none', () => {
+    expect(askQuestion('schedule').text).toMatch(
+      /^The nearest locale is Acacia, 1.0 km from you. Here is its weekly schedule:\n\nThursday/,
+    );
+  });
+
+  it('answers a greeting with a greeting and the sample questions', () => {
+    expect(askQuestion('hi po').text).toMatch(/^Hello! .* Try asking:\n• Where is the nearest locale/);
   });
 
   it('emphasizes only the name of the locale', () => {

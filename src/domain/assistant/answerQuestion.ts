@@ -3,17 +3,21 @@ import {listFollowUps} from './answer/listFollowUps';
 import type {AssistantContext} from './AssistantContext';
 import type {AssistantReply} from './AssistantReply';
 import {ASSISTANT_SCREEN_TEXT} from './assistantScreenText';
-import {joinSegments} from './messages/createSegments';
+import {formatBullets, joinSegments} from './messages/createSegments';
 import {getMessages} from './messages/getMessages';
-import {parseQuestion} from './parse/parseQuestion';
+import {parseQuestion, type NonQueryKind} from './parse/parseQuestion';
+
+function getNonQueryText(kind: NonQueryKind, context: AssistantContext): string {
+  const messages = getMessages(context);
+  return kind === 'thanks' ? messages.thanks : messages[kind] + formatBullets(messages.sampleQuestions);
+}
 
 /** Answers a question in English, Filipino or a mix of both, in the language of context.languageCode. */
 export function answerQuestion(question: string, context: AssistantContext): AssistantReply {
   const parsed = parseQuestion(question, context);
   if (parsed.kind !== 'query') {
-    const {thanks, help, sampleQuestions} = getMessages(context);
     return {
-      segments: joinSegments([parsed.kind === 'thanks' ? thanks : [help, ...sampleQuestions].join('\n• ')]),
+      segments: joinSegments([getNonQueryText(parsed.kind, context)]),
       cards: [],
       suggestions: ASSISTANT_SCREEN_TEXT[context.languageCode].suggestions,
       needsPosition: false,

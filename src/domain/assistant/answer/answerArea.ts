@@ -6,9 +6,9 @@ import type {AssistantContext} from '../AssistantContext';
 import {isTimeOrder, type AssistantQuery} from '../AssistantQuery';
 import type {ReplySegment} from '../AssistantReply';
 import {getMessages} from '../messages/getMessages';
-import {MAX_CARD_COUNT, type Answer} from './Answer';
+import {createLocaleCards, MAX_CARD_COUNT, type Answer} from './Answer';
 import {answerNoMatch} from './answerNoMatch';
-import {answerSchedule} from './answerSchedule';
+import {answerNearestSchedule, answerSchedule} from './answerSchedule';
 import {answerServices} from './answerServices';
 import {isConstrained} from './createServiceFilters';
 import {appendNextService, describeLocale} from './describeMatch';
@@ -34,9 +34,13 @@ export function answerArea(query: AssistantQuery, scope: SearchScope, context: A
   }
 
   const scopeLocales = scope.listLocales({}, MAX_CARD_COUNT);
-  const meansOneLocale = scope.text.kind === 'device' || scopeLocales.length === 1;
-  if (query.intent === 'schedule' && meansOneLocale && scopeLocales[0]) {
-    return answerSchedule(query, scopeLocales[0], context);
+  if (query.intent === 'schedule' && scopeLocales[0]) {
+    if (scope.text.kind === 'device') {
+      return answerNearestSchedule(scopeLocales[0], context);
+    }
+    if (scopeLocales.length === 1) {
+      return answerSchedule(query, scopeLocales[0], context);
+    }
   }
 
   const locales =
@@ -48,6 +52,6 @@ export function answerArea(query: AssistantQuery, scope: SearchScope, context: A
   }
   return {
     segments: appendNextService(introduceLocale(locales[0], scope, context), locales[0], context),
-    cards: locales.map(locale => ({locale, filter: {}})),
+    cards: createLocaleCards(locales),
   };
 }

@@ -4,9 +4,9 @@ import {getDistanceKm} from '../../geo/getDistanceKm';
 import type {AssistantContext} from '../AssistantContext';
 import {isTimeOrder, type AssistantQuery} from '../AssistantQuery';
 import type {ReplyCard} from '../AssistantReply';
-import {joinSegments} from '../messages/createSegments';
+import {formatBullets, joinSegments} from '../messages/createSegments';
 import {getMessages} from '../messages/getMessages';
-import {MAX_CARD_COUNT, type Answer} from './Answer';
+import {createLocaleCards, type Answer} from './Answer';
 import {answerSchedule} from './answerSchedule';
 import {answerServices} from './answerServices';
 import {isConstrained} from './createServiceFilters';
@@ -23,7 +23,7 @@ function answerOneLocale(query: AssistantQuery, locale: Locale, context: Assista
   }
   if (query.intent === 'nearest' && !isConstrained(query)) {
     const sentence = getMessages(context).localeAddress(describeLocale(locale, context), locale.address);
-    return {segments: appendNextService(sentence, locale, context), cards: [{locale, filter: {}}]};
+    return {segments: appendNextService(sentence, locale, context), cards: createLocaleCards([locale])};
   }
   return answerSchedule(query, locale, context);
 }
@@ -48,17 +48,17 @@ export function answerNamedLocales(
   const scope = createNamedScope(name, locales, context.position);
   const cards = isConstrained(query)
     ? createCards(findServices(scope, query, 'nearest', context.timeContext))
-    : scope
-        .listLocales({})
-        .slice(0, MAX_CARD_COUNT)
-        .map(locale => ({locale, filter: {}}));
+    : createLocaleCards(scope.listLocales({}));
   if (cards.length === 0) {
     return answerServices(query, scope, context);
   }
 
   const service = isConstrained(query) ? describeConstraints(query, context) : undefined;
   const areas = new Set(cards.map(({locale}) => `${locale.city}, ${describeRegion(locale, context)}`));
-  const sentence = getMessages(context).sharedName(name, locales.length, service, [...areas]);
+  const sentence = joinSegments([
+    getMessages(context).sharedName(name, locales.length, service),
+    formatBullets([...areas]),
+  ]);
   const nearbyLocale = findOnlyNearbyLocale(cards, context);
   return {
     segments: nearbyLocale

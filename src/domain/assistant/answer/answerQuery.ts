@@ -1,4 +1,5 @@
 import type {Position} from '../../geo/Position';
+import {findPlaceById} from '../../search/buildSearchIndex';
 import {sortByNumber} from '../../search/sortByNumber';
 import type {AssistantContext} from '../AssistantContext';
 import type {AssistantQuery} from '../AssistantQuery';
@@ -7,10 +8,12 @@ import {getMessages} from '../messages/getMessages';
 import type {Answer} from './Answer';
 import {answerArea} from './answerArea';
 import {answerNamedLocales} from './answerNamedLocales';
+import {askForWeekday} from './askForWeekday';
+import {resolveDate} from './resolveDate';
 import {createNamedScope, createPlaceScope, createRadiusScope} from './SearchScope';
 
-/** Answers query from the directory. A place or a locale that a refresh has since removed is reported as not listed. */
-export function answerQuery(query: AssistantQuery, context: AssistantContext): Answer {
+/** A place or a locale that a refresh has since removed is reported as not listed. */
+function answerAtLocation(query: AssistantQuery, context: AssistantContext): Answer {
   const {directory, position} = context;
   const {deviceTimezone} = context.timeContext;
   const {location} = query;
@@ -24,7 +27,7 @@ export function answerQuery(query: AssistantQuery, context: AssistantContext): A
         ? answerArea(query, createRadiusScope({kind: 'device'}, position, context), context)
         : {segments: joinSegments([messages.needsPosition]), needsPosition: true, suggestions: []};
     case 'place': {
-      const area = directory.getSearchIndex().places.find(({place}) => place.id === location.placeId);
+      const area = findPlaceById(directory.getSearchIndex(), location.placeId);
       if (!area) {
         return {segments: messages.unlisted(location.name)};
       }
@@ -48,4 +51,14 @@ export function answerQuery(query: AssistantQuery, context: AssistantContext): A
     case 'wideArea':
       return {segments: messages.wideArea(location.name)};
   }
+}
+
+/** Answers query from the directory. */
+export function answerQuery(query: AssistantQuery, context: AssistantContext): Answer {
+  const {date, location} = query;
+  if (!date || location.kind === 'unlisted' || location.kind === 'wideArea') {
+    return answerAtLocation(query, context);
+  }
+  const day = resolveDate(query, context);
+  return day ? answerAtLocation({...query, day}, context) : askForWeekday(query, context);
 }

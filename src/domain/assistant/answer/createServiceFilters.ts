@@ -1,8 +1,8 @@
 import {hasConstraints, type ServiceFilter} from '../../schedule/serviceFilter';
-import {parseMinuteOfDay} from '../../time/localTime';
+import {getDayOfWeek, parseMinuteOfDay} from '../../time/localTime';
 import {MINUTES_PER_DAY} from '../../time/timeUnits';
 import type {DayPeriod, ServiceConstraints, TimeConstraint} from '../AssistantQuery';
-import {ANY_SIGN_LANGUAGE} from '../vocabulary/constraintPhrases';
+import {LANGUAGE_LABELS} from '../vocabulary/constraintPhrases';
 
 const LAST_MINUTE = MINUTES_PER_DAY - 1;
 const AROUND_TOLERANCE_MIN = 30;
@@ -14,12 +14,6 @@ const PERIOD_TIMES: Record<DayPeriod, [first: string, last: string]> = {
   afternoon: ['12:00', '17:59'],
   evening: ['18:00', '23:59'],
 };
-
-/** Languages that the directory lists under several labels. */
-const LANGUAGE_LABELS = new Map([
-  [ANY_SIGN_LANGUAGE, ['Filipino Sign', 'English Sign']],
-  ['Visayan', ['Visayan', 'Cebuano']],
-]);
 
 export function getStartMinuteRange(time: TimeConstraint): {min: number; max: number} {
   if (time.kind === 'range') {
@@ -45,10 +39,19 @@ export function createServiceFilters({languages, audience, day, time}: ServiceCo
   const filter: ServiceFilter = {
     languages: languages?.flatMap(language => LANGUAGE_LABELS.get(language) ?? language),
     audience,
-    daysOfWeek: day?.kind === 'weekly' ? day.daysOfWeek : undefined,
     startMinuteRange: time && getStartMinuteRange(time),
   };
-  return day?.kind === 'relative' ? day.dayOffsets.map(dayOffset => ({...filter, dayOffset})) : [filter];
+  switch (day?.kind) {
+    case undefined:
+      return [filter];
+    case 'weekly':
+      return [{...filter, daysOfWeek: day.daysOfWeek}];
+    case 'relative':
+      return day.dayOffsets.map(dayOffset => ({...filter, dayOffset}));
+    case 'date':
+      // The weekday excludes a locale that is on another date, where dayOffset would mean another day.
+      return [{...filter, dayOffset: day.dayOffset, daysOfWeek: [getDayOfWeek(day.epochDay)]}];
+  }
 }
 
 export function isConstrained(constraints: ServiceConstraints): boolean {

@@ -26,9 +26,13 @@ export function describeConstraints(constraints: ServiceConstraints, context: As
   return getMessages(context).describeService(constraints, context.timeContext.uses24HourClock);
 }
 
+export function describeCountry({country}: Locale, {directory}: AssistantContext): string {
+  return directory.summary.countryNames[country] ?? country;
+}
+
 /** Returns the region of locale, or its country when it has none. */
-export function describeRegion({region, country}: Locale, {directory}: AssistantContext): string {
-  return region ?? directory.summary.countryNames[country] ?? country;
+export function describeRegion(locale: Locale, context: AssistantContext): string {
+  return locale.region ?? describeCountry(locale, context);
 }
 
 /** Follows sentence, which names locale, with the locale's next service when it has one. */

@@ -3,6 +3,7 @@ import type {AssistantQuery} from '../AssistantQuery';
 import type {ReplyCard} from '../AssistantReply';
 import {ASSISTANT_SCREEN_TEXT} from '../assistantScreenText';
 import {getMessages} from '../messages/getMessages';
+import {SUNDAY} from '../vocabulary/constraintPhrases';
 import {isConstrained} from './createServiceFilters';
 import {suggestSchedule} from './suggestSchedule';
 
@@ -17,12 +18,12 @@ export function listFollowUps(
   }
 
   const {followUps} = getMessages(context);
-  const includesSunday = query.day?.kind === 'weekly' && query.day.daysOfWeek.includes(0);
+  const includesSunday = query.day?.kind === 'weekly' && query.day.daysOfWeek.includes(SUNDAY);
   const periodFollowUp = includesSunday ? followUps.morning : followUps.evening;
   const listsWeek = query.intent === 'schedule' && query.location.kind !== 'place' && !isConstrained(query);
   return [
     includesSunday ? followUps.midweek : followUps.sunday,
-    query.day && !query.time ? periodFollowUp : undefined,
+    (query.day ?? query.date) && !query.time ? periodFollowUp : undefined,
     query.languages ? undefined : followUps.english,
     listsWeek ? undefined : suggestSchedule(firstCard.locale, context),
   ].filter(suggestion => suggestion !== undefined);

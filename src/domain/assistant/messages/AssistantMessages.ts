@@ -41,18 +41,24 @@ export interface AssistantMessages {
 
   /** service is undefined for the whole week. timezoneCity is undefined when the locale is on the phone's time. */
   scheduleHeading(name: string, area: string, service: string | undefined, timezoneCity: string | undefined): Message;
+  /** Follows a sentence that names a locale. */
+  localeScheduleHeading(timezoneCity: string | undefined): Message;
   noSchedule(name: string): Message;
-  sharedName(name: string, localeCount: number, service: string | undefined, areas: string[]): Message;
+  /** Introduces a list of the areas that have such a locale. */
+  sharedName(name: string, localeCount: number, service: string | undefined): Message;
 
   unlisted(name: string): Message;
   wideArea(name: string): Message;
   needsPosition: string;
+  needsWeekday: string;
   thanks: string;
-  /** Introduces sampleQuestions. */
-  help: string;
+  /** greeting and unrelated introduce sampleQuestions. */
+  greeting: string;
+  unrelated: string;
   sampleQuestions: string[];
 
   /** Suggestions. parseQuestion must understand each. */
   followUps: Record<'sunday' | 'midweek' | 'morning' | 'evening' | 'english', string>;
+  askWeekday(weekdayName: string): string;
   askSchedule(localeName: string): string;
 }

@@ -4,6 +4,11 @@ export function emphasizeText(text: string): ReplySegment[] {
   return [{text, isEmphasized: true}];
 }
 
+/** Returns a line for each of items, to follow a sentence. */
+export function formatBullets(items: readonly string[]): string {
+  return items.map(item => `\n• ${item}`).join('');
+}
+
 /** Concatenates parts and merges adjacent segments of the same emphasis. A string is plain text, never markup. */
 export function joinSegments(parts: readonly (string | ReplySegment[])[]): ReplySegment[] {
   const segments: ReplySegment[] = [];

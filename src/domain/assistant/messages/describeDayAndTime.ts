@@ -1,11 +1,10 @@
-import {formatClockTime} from '../../time/formatTime';
+import {formatClockTime, formatEpochDay} from '../../time/formatTime';
+import {getDayOfWeek} from '../../time/localTime';
 import type {DayConstraint, DayOffset, DayPeriod, ServiceConstraints, TimeRelation} from '../AssistantQuery';
 import {MIDWEEK_DAYS, WEEKEND_DAYS} from '../vocabulary/constraintPhrases';
 
 /** The wording of day and time constraints in one language. */
 export interface DayAndTimeWording {
-  weekend: string;
-  midweek: string;
   relativeDays: Record<DayOffset, string>;
   /** A period on its own: "in the morning". */
   periods: Record<DayPeriod, string>;
@@ -14,51 +13,57 @@ export interface DayAndTimeWording {
   /** A period after a day: "morning" in "on Sunday morning". */
   dayPeriods: Record<DayPeriod, string>;
   relations: Record<TimeRelation, string>;
-  joinAlternatives(alternatives: string[]): string;
+  /** The word between alternatives. */
+  conjunction: string;
   formatWeekdays(daysOfWeek: readonly number[]): string;
   formatRange(startTime: string, endTime: string): string;
 }
 
-function findGroupName(day: DayConstraint, wording: DayAndTimeWording): string | undefined {
+/** Returns for example "Monday, Tuesday or Friday". */
+export function joinAlternatives(alternatives: readonly string[], conjunction: string): string {
+  return alternatives.join(', ').replace(/, ([^,]*)$/, ` ${conjunction} $1`);
+}
+
+/** Returns the adjective for a group of days, which is the same in both languages. */
+export function findDayGroup(day: DayConstraint | undefined): 'weekend' | 'midweek' | undefined {
+  const daysOfWeek = day?.kind === 'weekly' ? day.daysOfWeek : [];
   const isGroup = (group: number[]) =>
-    day.kind === 'weekly' &&
-    day.daysOfWeek.length === group.length &&
-    group.every(member => day.daysOfWeek.includes(member));
+    daysOfWeek.length === group.length && group.every(member => daysOfWeek.includes(member));
   if (isGroup(WEEKEND_DAYS)) {
-    return wording.weekend;
+    return 'weekend';
   }
-  return isGroup(MIDWEEK_DAYS) ? wording.midweek : undefined;
+  return isGroup(MIDWEEK_DAYS) ? 'midweek' : undefined;
 }
 
 function describeDay(day: DayConstraint, period: DayPeriod | undefined, wording: DayAndTimeWording): string {
-  const groupName = findGroupName(day, wording);
-  if (groupName !== undefined) {
-    return period ? `${groupName} ${wording.periods[period]}` : groupName;
+  if (day.kind === 'date') {
+    const date = `${wording.formatWeekdays([getDayOfWeek(day.epochDay)])} (${formatEpochDay(day.epochDay, 'MMM d')})`;
+    return period ? `${date} ${wording.periods[period]}` : date;
   }
   const appendPeriod = (dayName: string) => (period ? `${dayName} ${wording.dayPeriods[period]}` : dayName);
   if (day.kind === 'weekly') {
     return appendPeriod(wording.formatWeekdays(day.daysOfWeek));
   }
-  return wording.joinAlternatives(
-    day.dayOffsets.map(offset =>
-      offset === 0 && period ? wording.todayPeriods[period] : appendPeriod(wording.relativeDays[offset]),
-    ),
+  const dayNames = day.dayOffsets.map(offset =>
+    offset === 0 && period ? wording.todayPeriods[period] : appendPeriod(wording.relativeDays[offset]),
   );
+  return joinAlternatives(dayNames, wording.conjunction);
 }
 
-/** Returns the phrases that restate the day and the time, such as ["on Thursday", "after 6:00 PM"]. */
+/** Returns the phrases that follow the noun, such as ["on Thursday", "after 6:00 PM"]. Omits a day group. */
 export function describeDayAndTime(
   {day, time}: ServiceConstraints,
   uses24HourClock: boolean,
   wording: DayAndTimeWording,
 ): string[] {
   const formatTime = (minuteOfDay: number) => formatClockTime(minuteOfDay, uses24HourClock);
-  const dayPhrases = day ? [describeDay(day, time?.kind === 'period' ? time.period : undefined, wording)] : [];
+  const period = time?.kind === 'period' ? time.period : undefined;
+  const dayPhrases = day && !findDayGroup(day) ? [describeDay(day, period, wording)] : [];
   switch (time?.kind) {
     case undefined:
       return dayPhrases;
     case 'period':
-      return day ? dayPhrases : [wording.periods[time.period]];
+      return dayPhrases.length > 0 ? dayPhrases : [wording.periods[time.period]];
     case 'clock':
       return [...dayPhrases, `${wording.relations[time.relation]} ${formatTime(time.minuteOfDay)}`];
     case 'range':

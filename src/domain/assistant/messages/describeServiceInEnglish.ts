@@ -1,12 +1,11 @@
 import {getWeekdayName} from '../../schedule/scheduleLabels';
+import {joinDefined} from '../../text/joinDefined';
 import type {ServiceConstraints} from '../AssistantQuery';
-import {describeDayAndTime, type DayAndTimeWording} from './describeDayAndTime';
+import {describeDayAndTime, findDayGroup, joinAlternatives, type DayAndTimeWording} from './describeDayAndTime';
 
-const joinAlternatives = (alternatives: string[]) => alternatives.join(', ').replace(/, ([^,]*)$/, ' or $1');
+const CONJUNCTION = 'or';
 
 const WORDING: DayAndTimeWording = {
-  weekend: 'on the weekend',
-  midweek: 'midweek',
   relativeDays: {0: 'today', 1: 'tomorrow', 2: 'the day after tomorrow'},
   periods: {
     dawn: 'early in the morning',
@@ -30,17 +29,23 @@ const WORDING: DayAndTimeWording = {
     evening: 'evening',
   },
   relations: {at: 'at', around: 'around', after: 'after', from: 'from', before: 'before', until: 'by'},
-  joinAlternatives,
-  formatWeekdays: daysOfWeek => `on ${joinAlternatives(daysOfWeek.map(day => getWeekdayName(day, 'en')))}`,
+  conjunction: CONJUNCTION,
+  formatWeekdays: daysOfWeek =>
+    `on ${joinAlternatives(
+      daysOfWeek.map(day => getWeekdayName(day, 'en')),
+      CONJUNCTION,
+    )}`,
   formatRange: (startTime, endTime) => `between ${startTime} and ${endTime}`,
 };
 
 /** Returns for example "English children’s service on Sunday morning". */
 export function describeServiceInEnglish(constraints: ServiceConstraints, uses24HourClock: boolean): string {
   const languageNames = constraints.languages?.map(language => language.replace(/Sign$/, 'sign language'));
-  return [
-    ...(languageNames ? [joinAlternatives(languageNames)] : []),
+  const parts = [
+    languageNames && joinAlternatives(languageNames, CONJUNCTION),
+    findDayGroup(constraints.day),
     constraints.audience === 'children' ? 'children’s service' : 'service',
     ...describeDayAndTime(constraints, uses24HourClock, WORDING),
-  ].join(' ');
+  ];
+  return joinDefined(parts, ' ');
 }

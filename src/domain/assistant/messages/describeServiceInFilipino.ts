@@ -1,13 +1,12 @@
 import {getLanguageName} from '../../schedule/formatLanguages';
 import {getWeekdayName} from '../../schedule/scheduleLabels';
+import {joinDefined} from '../../text/joinDefined';
 import type {ServiceConstraints} from '../AssistantQuery';
-import {describeDayAndTime, type DayAndTimeWording} from './describeDayAndTime';
+import {describeDayAndTime, findDayGroup, joinAlternatives, type DayAndTimeWording} from './describeDayAndTime';
 
-const joinAlternatives = (alternatives: string[]) => alternatives.join(', ').replace(/, ([^,]*)$/, ' o $1');
+const CONJUNCTION = 'o';
 
 const WORDING: DayAndTimeWording = {
-  weekend: 'sa Sabado o Linggo',
-  midweek: 'sa gitna ng linggo',
   relativeDays: {0: 'ngayong araw', 1: 'bukas', 2: 'sa makalawa'},
   periods: {
     dawn: 'sa madaling-araw',
@@ -38,8 +37,12 @@ const WORDING: DayAndTimeWording = {
     before: 'bago ang',
     until: 'hanggang',
   },
-  joinAlternatives,
-  formatWeekdays: daysOfWeek => `sa ${joinAlternatives(daysOfWeek.map(day => getWeekdayName(day, 'fil')))}`,
+  conjunction: CONJUNCTION,
+  formatWeekdays: daysOfWeek =>
+    `sa ${joinAlternatives(
+      daysOfWeek.map(day => getWeekdayName(day, 'fil')),
+      CONJUNCTION,
+    )}`,
   formatRange: (startTime, endTime) => `mula ${startTime} hanggang ${endTime}`,
 };
 
@@ -48,9 +51,12 @@ export function describeServiceInFilipino(constraints: ServiceConstraints, uses2
   const languageNames = constraints.languages?.map(language =>
     getLanguageName(language, 'fil').replace(/Sign$/, 'sign language'),
   );
-  return [
+  const dayGroup = findDayGroup(constraints.day);
+  const parts = [
+    dayGroup && `${dayGroup} na`,
     constraints.audience === 'children' ? 'pagsamba ng kabataan (PNK)' : 'pagsamba',
-    ...(languageNames ? [`sa ${joinAlternatives(languageNames)}`] : []),
+    languageNames && `sa ${joinAlternatives(languageNames, CONJUNCTION)}`,
     ...describeDayAndTime(constraints, uses24HourClock, WORDING),
-  ].join(' ');
+  ];
+  return joinDefined(parts, ' ');
 }

@@ -1,6 +1,7 @@
 import {formatNumber} from '../../geo/formatDistance';
 import type {OccurrenceText} from '../../schedule/describeOccurrence';
 import {SCHEDULE_LABELS} from '../../schedule/scheduleLabels';
+import {capitalizeText} from '../capitalizeText';
 import type {AssistantMessages, MatchText, ScopeText} from './AssistantMessages';
 import {createSegments as text, emphasizeText} from './createSegments';
 import {describeServiceInEnglish} from './describeServiceInEnglish';
@@ -9,6 +10,8 @@ const LABELS = SCHEDULE_LABELS.en;
 const SCOPE_PREPOSITIONS = {inside: 'in', around: 'around', locale: 'at'};
 
 const addArticle = (noun: string) => `${/^[AEIOU]/.test(noun) ? 'an' : 'a'} ${noun}`;
+
+const formatTimezone = (city: string | undefined) => (city ? `, in ${city} time` : '');
 
 function formatScope(scope: ScopeText): string {
   return scope.kind === 'device' ? 'near you' : `${SCOPE_PREPOSITIONS[scope.kind]} ${scope.name}`;
@@ -29,7 +32,7 @@ export const ENGLISH_MESSAGES: AssistantMessages = {
 
   nearestLocale: match => text`The nearest locale is ${formatMatch(match)}.`,
   distantLocale: (radius, match) =>
-    text`No locale is listed within ${radius}; the first one beyond that is ${formatMatch(match)}.`,
+    text`No locale is listed within ${radius}. The closest listed one is ${formatMatch(match)}.`,
   localesInside: (placeName, localeCount, match) =>
     localeCount === 1
       ? text`The only listed locale in ${placeName} is ${formatMatch(match)}.`
@@ -45,28 +48,31 @@ export const ENGLISH_MESSAGES: AssistantMessages = {
   distantService: (service, radius, match) =>
     text`No ${service} is listed within ${radius}, but there is one at ${formatMatch(match)}, ${formatStart(match.start)}.`,
   scopedService: (service, scope, match) =>
-    text`For ${addArticle(service)} ${formatScope(scope)}, you can go to ${formatMatch(match)}. It starts ${formatStart(match.start)}.`,
+    text`${capitalizeText(formatScope(scope))}, you can attend ${addArticle(service)} at ${formatMatch(match)}. It starts ${formatStart(match.start)}.`,
   orderedService: (order, service, scope, match) =>
     scope.kind === 'locale'
       ? text`The ${order} ${service} at ${emphasizeText(match.name)} starts ${formatStart(match.start)}, ${match.start.countdown}.`
       : text`The ${order} ${service} ${formatScope(scope)} is at ${formatMatch(match)}. It starts ${formatStart(match.start)}, ${match.start.countdown}.`,
-  noService: (service, scope) => text`I found no ${service} ${formatScope(scope)}.`,
+  noService: (service, scope) => text`I couldn’t find ${addArticle(service)} ${formatScope(scope)}.`,
   alternativeService: (service, match) =>
     text`The closest alternative is ${addArticle(service)} ${formatStart(match.start)} at ${formatMatch(match)}.`,
 
   scheduleHeading: (name, area, service, timezoneCity) =>
-    text`Here is ${service ? `every ${service} at` : 'the weekly schedule of'} ${emphasizeText(name)} (${area})${timezoneCity ? `, in ${timezoneCity} time` : ''}:`,
+    text`Here is ${service ? `every ${service} at` : 'the weekly schedule for'} ${emphasizeText(name)} (${area})${formatTimezone(timezoneCity)}:`,
+  localeScheduleHeading: timezoneCity => text`Here is its weekly schedule${formatTimezone(timezoneCity)}:`,
   noSchedule: name => text`No schedule is listed for ${emphasizeText(name)}. Please confirm the times with the locale.`,
-  sharedName: (name, localeCount, service, areas) =>
-    text`${formatNumber(localeCount)} locales share the name ${emphasizeText(name)}. ${service ? `You can find ${addArticle(service)}` : 'They include those'} in ${areas.join('; ')}.`,
+  sharedName: (name, localeCount, service) =>
+    text`There are ${formatNumber(localeCount)} locales named ${emphasizeText(name)}. You can find ${service ? addArticle(service) : 'one'} in:`,
 
   unlisted: name =>
     text`${emphasizeText(name)} is not listed in the public directory, which leaves out some places. Try another city, or ask your locale.`,
   wideArea: name =>
     text`${emphasizeText(name)} is too wide an area to search. Which city, province or country do you mean?`,
   needsPosition: 'I need to know where to look. Use your location, or tell me a city.',
+  needsWeekday: 'Schedules repeat weekly, so which day of the week should I check?',
   thanks: 'You’re welcome! Ask me anytime about locales and service times.',
-  help: 'I can only help with locales and worship service times. Try asking:',
+  greeting: 'Hello! I’m happy to help you find a locale or a worship service. Try asking:',
+  unrelated: 'I can only help with locales and worship service times. Try asking:',
   sampleQuestions: [
     'Where is the nearest locale?',
     'When is the next service?',
@@ -80,5 +86,6 @@ export const ENGLISH_MESSAGES: AssistantMessages = {
     evening: 'In the evening',
     english: 'In English',
   },
+  askWeekday: weekdayName => `On ${weekdayName}s`,
   askSchedule: localeName => `Schedule of ${localeName}`,
 };

@@ -9,6 +9,8 @@ const LABELS = SCHEDULE_LABELS.fil;
 const SCOPE_PREPOSITIONS = {inside: 'sa', around: 'sa paligid ng', locale: 'sa lokal ng'};
 const ORDER_ADJECTIVES = {next: 'susunod na', earliest: 'pinakamaagang', latest: 'pinakahuling'};
 
+const formatTimezone = (city: string | undefined) => (city ? `, sa oras ng ${city}` : '');
+
 function formatScope(scope: ScopeText): string {
   return scope.kind === 'device' ? 'malapit sa iyo' : `${SCOPE_PREPOSITIONS[scope.kind]} ${scope.name}`;
 }
@@ -27,13 +29,13 @@ export const FILIPINO_MESSAGES: AssistantMessages = {
 
   nearestLocale: match => text`Ang pinakamalapit na lokal ay ang ${formatMatch(match)}.`,
   distantLocale: (radius, match) =>
-    text`Walang nakalistang lokal sa loob ng ${radius}; ang una paglampas nito ay ang ${formatMatch(match)}.`,
+    text`Walang nakalistang lokal sa loob ng ${radius}. Ang pinakamalapit na nakalista ay ang ${formatMatch(match)}.`,
   localesInside: (placeName, localeCount, match) =>
     localeCount === 1
       ? text`Ang tanging nakalistang lokal sa ${placeName} ay ang ${formatMatch(match)}.`
       : text`May ${formatNumber(localeCount)} nakalistang lokal sa ${placeName}, kabilang ang ${formatMatch(match)}.`,
   localesAround: (placeName, match) =>
-    text`Narito ang mga lokal sa paligid ng ${placeName}, una ang ${formatMatch(match)}.`,
+    text`Narito ang mga lokal sa paligid ng ${placeName}, kabilang ang ${formatMatch(match)}.`,
   localeAddress: ({name, distance}, address) =>
     text`Ang lokal ng ${emphasizeText(name)} ay nasa ${address}${distance ? `, ${distance} mula sa iyo` : ''}.`,
   localeNextService: start => text`Ang susunod na pagsamba roon ay ${formatStart(start)}.`,
@@ -43,7 +45,7 @@ export const FILIPINO_MESSAGES: AssistantMessages = {
   distantService: (service, radius, match) =>
     text`Walang nakalistang ${service} sa loob ng ${radius}, pero mayroon sa ${formatMatch(match)}, ${formatStart(match.start)}.`,
   scopedService: (service, scope, match) =>
-    text`Para sa ${service} ${formatScope(scope)}, maaari kang pumunta sa ${formatMatch(match)}. Magsisimula ito ${formatStart(match.start)}.`,
+    text`May ${service} ${formatScope(scope)}. Puwede kang dumalo sa ${formatMatch(match)}, ${formatStart(match.start)}.`,
   orderedService: (order, service, scope, match) =>
     scope.kind === 'locale'
       ? text`Ang ${ORDER_ADJECTIVES[order]} ${service} sa lokal ng ${emphasizeText(match.name)} ay ${formatStart(match.start)}, ${match.start.countdown}.`
@@ -53,18 +55,21 @@ export const FILIPINO_MESSAGES: AssistantMessages = {
     text`Sa halip, may ${service} ${formatStart(match.start)} sa ${formatMatch(match)}.`,
 
   scheduleHeading: (name, area, service, timezoneCity) =>
-    text`Narito ang ${service ? `bawat ${service} sa` : 'lingguhang iskedyul ng'} lokal ng ${emphasizeText(name)} (${area})${timezoneCity ? `, sa oras ng ${timezoneCity}` : ''}:`,
+    text`Narito ang ${service ? `mga ${service} sa` : 'lingguhang iskedyul ng'} lokal ng ${emphasizeText(name)} (${area})${formatTimezone(timezoneCity)}:`,
+  localeScheduleHeading: timezoneCity => text`Narito ang lingguhang iskedyul nito${formatTimezone(timezoneCity)}:`,
   noSchedule: name => text`Walang nakalistang iskedyul ang ${emphasizeText(name)}. Pakikumpirma ang oras sa lokal.`,
-  sharedName: (name, localeCount, service, areas) =>
-    text`May ${formatNumber(localeCount)} lokal na may pangalang ${emphasizeText(name)}. ${service ? `May ${service} sa` : 'Kabilang dito ang mga nasa'} ${areas.join('; ')}.`,
+  sharedName: (name, localeCount, service) =>
+    text`May ${formatNumber(localeCount)} lokal na ${emphasizeText(name)} ang pangalan. ${service ? `May ${service}` : 'Mayroon'} sa mga lugar na ito:`,
 
   unlisted: name =>
     text`Hindi nakalista ang ${emphasizeText(name)} sa pampublikong direktoryo; may mga lugar na hindi kasama rito. Sumubok ng ibang lungsod, o magtanong sa inyong lokal.`,
   wideArea: name =>
     text`Masyadong malawak ang ${emphasizeText(name)}. Aling lungsod, lalawigan o bansa ang tinutukoy mo?`,
   needsPosition: 'Kailangan kong malaman kung saan maghahanap. Gamitin ang lokasyon mo, o magbigay ng lungsod.',
+  needsWeekday: 'Lingguhan ang iskedyul ng pagsamba, kaya anong araw ang gusto mong tingnan ko?',
   thanks: 'Walang anuman! Magtanong lang ulit tungkol sa mga lokal at oras ng pagsamba.',
-  help: 'Tungkol lang sa mga lokal at oras ng pagsamba ang kaya kong sagutin. Subukang itanong:',
+  greeting: 'Kumusta! Matutulungan kitang maghanap ng lokal o oras ng pagsamba. Subukang itanong:',
+  unrelated: 'Tungkol lang sa mga lokal at oras ng pagsamba ang kaya kong sagutin. Subukang itanong:',
   sampleQuestions: [
     'Saan ang pinakamalapit na lokal?',
     'Kailan ang susunod na pagsamba?',
@@ -78,5 +83,6 @@ export const FILIPINO_MESSAGES: AssistantMessages = {
     evening: 'Sa gabi',
     english: 'Sa Ingles',
   },
+  askWeekday: weekdayName => `Tuwing ${weekdayName}`,
   askSchedule: localeName => `Iskedyul ng ${localeName}`,
 };

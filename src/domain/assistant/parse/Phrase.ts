@@ -1,4 +1,5 @@
 import type {Token} from '../../search/tokenizeText';
+import {capitalizeText} from '../capitalizeText';
 import type {Meaning, PhraseType} from '../vocabulary/Meaning';
 
 export interface Word extends Token {
@@ -36,6 +37,10 @@ export function isType(phrase: Phrase | undefined, ...types: PhraseType[]): bool
   return phrase !== undefined && types.includes(phrase.type);
 }
 
+export function isText(phrase: Pick<Phrase, 'text'> | undefined, texts: readonly string[]): boolean {
+  return phrase !== undefined && texts.includes(phrase.text);
+}
+
 export function isCapitalized(phrase: Phrase | undefined): boolean {
   return /^[A-Z][a-z]/.test(phrase?.words[0]?.sourceText ?? '');
 }
@@ -44,13 +49,7 @@ export function hasType(phrases: readonly Phrase[], ...types: PhraseType[]): boo
   return phrases.some(({type}) => types.includes(type));
 }
 
-/** Returns the closest phrase of the same clause before (step -1) or after (step 1) index, beyond skippedTypes. */
-export function findNeighbor(
-  phrases: readonly Phrase[],
-  index: number,
-  step: -1 | 1,
-  ...skippedTypes: PhraseType[]
-): Phrase | undefined {
+function findNeighbor(phrases: readonly Phrase[], index: number, step: -1 | 1, skippedTypes: PhraseType[]) {
   let neighborIndex = index + step;
   while (isType(phrases[neighborIndex], ...skippedTypes)) {
     neighborIndex += step;
@@ -59,8 +58,23 @@ export function findNeighbor(
   return neighbor?.clauseIndex === phrases[index]?.clauseIndex ? neighbor : undefined;
 }
 
+/** Returns the closest phrase of the same clause before index that has none of skippedTypes. */
+export function findPrevious(phrases: readonly Phrase[], index: number, ...skippedTypes: PhraseType[]) {
+  return findNeighbor(phrases, index, -1, skippedTypes);
+}
+
+/** Returns the closest phrase of the same clause after index that has none of skippedTypes. */
+export function findNext(phrases: readonly Phrase[], index: number, ...skippedTypes: PhraseType[]) {
+  return findNeighbor(phrases, index, 1, skippedTypes);
+}
+
+/** Returns the phrases of the clause that contains phrase. */
+export function getClause(phrases: readonly Phrase[], phrase: Phrase): Phrase[] {
+  return phrases.filter(({clauseIndex}) => clauseIndex === phrase.clauseIndex);
+}
+
 /** Returns phrases as the user typed them, with each word capitalized. */
 export function formatName(phrases: readonly Phrase[]): string {
   const words = phrases.flatMap(phrase => phrase.words);
-  return words.map(({sourceText}) => sourceText.charAt(0).toUpperCase() + sourceText.slice(1)).join(' ');
+  return words.map(({sourceText}) => capitalizeText(sourceText)).join(' ');
 }

@@ -1,5 +1,6 @@
 import type {Audience} from '../../dataset/datasetSchema';
-import type {ServiceConstraints} from '../AssistantQuery';
+import type {ServiceConstraints, StatedDate} from '../AssistantQuery';
+import {parseDate} from './parseDate';
 import {parseDay} from './parseDay';
 import {parseTime} from './parseTime';
 import {hasType, isType, type Phrase} from './Phrase';
@@ -19,13 +20,20 @@ function parseAudience(phrases: readonly Phrase[]): Audience | undefined {
 }
 
 /** Returns the constraints that phrases state, and those of inherited that they neither replace nor lift. */
-export function parseConstraints(phrases: readonly Phrase[], inherited: ServiceConstraints = {}): ServiceConstraints {
+export function parseConstraints(
+  phrases: readonly Phrase[],
+  extractedDates: readonly StatedDate[],
+  inherited: ServiceConstraints = {},
+): ServiceConstraints {
   const audience = parseAudience(phrases) ?? inherited.audience;
-  const day = parseDay(phrases) ?? (hasType(phrases, 'anyDay') ? undefined : inherited.day);
+  const stated = {day: parseDay(phrases), date: parseDate(phrases, extractedDates)};
+  // A day and a date are two ways to say when, so either replaces both.
+  const {day, date} = stated.day || stated.date || hasType(phrases, 'anyDay') ? stated : inherited;
   return {
     languages: parseLanguages(phrases) ?? (hasType(phrases, 'anyLanguage') ? undefined : inherited.languages),
     audience: audience === 'children' ? audience : undefined,
     day,
+    date,
     time: parseTime(phrases, {day, time: inherited.time}) ?? (hasType(phrases, 'anyTime') ? undefined : inherited.time),
   };
 }

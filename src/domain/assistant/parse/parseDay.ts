@@ -1,6 +1,6 @@
 import {DAYS_PER_WEEK} from '../../time/timeUnits';
 import type {DayConstraint} from '../AssistantQuery';
-import {findNeighbor, hasType, isType, NOUN_TYPES, type Phrase} from './Phrase';
+import {findPrevious, getClause, hasType, isType, type Phrase} from './Phrase';
 import {isNegated, selectRequestedPhrases} from './selectRequestedPhrases';
 
 const ALL_DAYS = Array.from({length: DAYS_PER_WEEK}, (_, dayOfWeek) => dayOfWeek);
@@ -15,18 +15,9 @@ function listDaysOfWeek(dayPhrases: readonly Phrase[]): number[] {
 
 /** "ngayon" means "at present", not "today", in "nasa Cebu ngayon, saan ang kapilya?" */
 function meansAtPresent(phrases: readonly Phrase[], phrase: Phrase): boolean {
-  const clause = phrases.filter(({clauseIndex}) => clauseIndex === phrase.clauseIndex);
-  const followsLocation = isType(
-    findNeighbor(phrases, phrases.indexOf(phrase), -1, 'filler', 'possessive'),
-    'name',
-    'here',
-    'otherSubject',
-  );
-  return (
-    phrase.text === 'ngayon' &&
-    followsLocation &&
-    !hasType(clause, ...NOUN_TYPES.filter(type => type !== 'locale'), 'when')
-  );
+  const previous = findPrevious(phrases, phrases.indexOf(phrase), 'filler', 'possessive');
+  const asksAboutTime = hasType(getClause(phrases, phrase), 'worship', 'service', 'schedule', 'children', 'when');
+  return phrase.text === 'ngayon' && isType(previous, 'name', 'here', 'otherSubject') && !asksAboutTime;
 }
 
 export function parseDay(phrases: readonly Phrase[]): DayConstraint | undefined {

@@ -5,7 +5,7 @@ import type {AssistantContext} from '../AssistantContext';
 import type {QueryLocation} from '../AssistantQuery';
 import {chooseLocation, type NameUsage} from './chooseLocation';
 import {hasCandidates, keepAdjacent, keepInside, listCandidates, type NameCandidates} from './NameCandidates';
-import {findNeighbor, formatName, hasType, isType, NOUN_TYPES, type Phrase} from './Phrase';
+import {findNext, findPrevious, formatName, hasType, isType, NOUN_TYPES, type Phrase} from './Phrase';
 import {isNegated, keepRequestClause} from './selectRequestedPhrases';
 
 interface QuestionPurpose {
@@ -15,8 +15,8 @@ interface QuestionPurpose {
 
 /** Returns the preposition before name, and the phrase that the preposition attaches to. */
 function findGovernors(phrases: readonly Phrase[], name: Phrase) {
-  const preposition = findNeighbor(phrases, phrases.indexOf(name), -1, 'filler');
-  return {preposition, head: preposition && findNeighbor(phrases, phrases.indexOf(preposition), -1, 'filler')};
+  const preposition = findPrevious(phrases, phrases.indexOf(name), 'filler');
+  return {preposition, head: preposition && findPrevious(phrases, phrases.indexOf(preposition), 'filler')};
 }
 
 /** Returns the names that say where to look. "I am from Manila" counts only when nothing else does. */
@@ -38,15 +38,21 @@ function combineNames(first: NameCandidates, second: NameCandidates, directory: 
   ].find(hasCandidates);
 }
 
+/** Tests whether a region or a country directly follows name, as in "London, California". */
+function isAreaQualifier(phrases: readonly Phrase[], name: Phrase, {phrase, places}: NameCandidates): boolean {
+  return phrases[phrases.indexOf(name) + 1] === phrase && places.some(({place}) => place.kind !== 'city');
+}
+
 function getNameUsage(phrases: readonly Phrase[], name: Phrase, purpose: QuestionPurpose): NameUsage {
   const {preposition, head} = findGovernors(phrases, name);
-  const next = findNeighbor(phrases, phrases.indexOf(name), 1);
-  const isLocaleName =
-    (isType(preposition, 'of') && isType(head, ...NOUN_TYPES)) || (isType(next, 'locale') && !next?.text.endsWith('s'));
+  const next = findNext(phrases, phrases.indexOf(name));
+  const followsNoun = isType(head, ...NOUN_TYPES);
+  const precedesSingularLocale = isType(next, 'locale') && !next?.text.endsWith('s');
+  const isLocaleName = (followsNoun && isType(preposition, 'of')) || precedesSingularLocale;
   return {
     prefersLocale: isLocaleName || purpose.asksForSchedule,
     isStartingPoint: purpose.asksForNearest && !isLocaleName,
-    isVicinity: isType(preposition, 'near') || (isType(preposition, 'to', 'from') && isType(head, ...NOUN_TYPES)),
+    isVicinity: isType(preposition, 'near') || (followsNoun && isType(preposition, 'to', 'from')),
   };
 }
 
@@ -84,10 +90,7 @@ export function parseLocation(
   for (const name of knownNames.filter(knownName => knownName !== mainName)) {
     const otherCandidates = listCandidates(name, context.directory);
     const combined = combineNames(candidates, otherCandidates, context.directory);
-    const isQualifier =
-      phrases[phrases.indexOf(mainName) + 1] === name &&
-      otherCandidates.places.some(({place}) => place.kind !== 'city');
-    if (!combined && isQualifier) {
+    if (!combined && isAreaQualifier(phrases, mainName, otherCandidates)) {
       return {kind: 'unlisted', name: formatName([mainName, name])};
     }
     candidates = combined ?? candidates;

@@ -1,71 +1,55 @@
+// The stages, in order:
+// 1. extractDates takes out the dates in digits, and tokenizeQuestion splits the rest into corrected words.
+// 2. tagPhrases looks the words up in the vocabulary. tagNames and tagUnlistedNames then mark the names.
+// 3. isAboutDirectory rejects other subjects.
+// 4. parseIntent, parseLocation and parseConstraints build the query, on top of the previous one for a follow-up.
+
 import type {AssistantContext} from '../AssistantContext';
-import type {AssistantQuery, Intent} from '../AssistantQuery';
+import type {AssistantQuery} from '../AssistantQuery';
+import {extractDates} from './extractDates';
 import {isAboutDirectory} from './isAboutDirectory';
+import {isFollowUp} from './isFollowUp';
 import {parseConstraints} from './parseConstraints';
+import {parseIntent} from './parseIntent';
 import {parseLocation} from './parseLocation';
-import {findNeighbor, hasType, isType, NOUN_TYPES, type Phrase} from './Phrase';
+import {hasType, isType, type Phrase} from './Phrase';
 import {tagNames} from './tagNames';
 import {tagPhrases} from './tagPhrases';
 import {tagUnlistedNames} from './tagUnlistedNames';
 import {tokenizeQuestion} from './tokenizeQuestion';
 
-export type ParsedQuestion = {kind: 'query'; query: AssistantQuery} | {kind: 'thanks'} | {kind: 'unrelated'};
+const MAX_QUESTION_LENGTH = 300;
+
+export type NonQueryKind = 'greeting' | 'thanks' | 'unrelated';
+
+export type ParsedQuestion = {kind: 'query'; query: AssistantQuery} | {kind: NonQueryKind};
 
 export type ParseContext = Pick<AssistantContext, 'directory' | 'position' | 'previousQuery'>;
 
-/** Returns the intent that phrases state outright. "next" and "last" before a day only qualify that day. */
-function parseStatedIntent(phrases: readonly Phrase[]): Intent | undefined {
-  const orderPhrases = phrases.filter((phrase, index) => {
-    const next = findNeighbor(phrases, index, 1, 'filler');
-    return (
-      phrase.type === 'earliest' || !next?.day || isType(findNeighbor(phrases, index, 1, 'constraint'), ...NOUN_TYPES)
-    );
-  });
-  const orderIntent = (['earliest', 'next', 'latest'] as const).find(intent => hasType(orderPhrases, intent));
-  if (orderIntent) {
-    return orderIntent;
+function getNonQueryKind(phrases: readonly Phrase[]): NonQueryKind {
+  if (hasType(phrases, 'thanks') && !hasType(phrases, 'otherSubject', 'unsupported', 'unknown')) {
+    return 'thanks';
   }
-  if (hasType(phrases, 'schedule')) {
-    return 'schedule';
-  }
-  if (hasType(phrases, 'now') && hasType(phrases, 'worship', 'service')) {
-    return 'next';
-  }
-  if (hasType(phrases, 'when')) {
-    return hasType(phrases, 'name', 'locale', 'there', 'constraint') ? 'schedule' : 'next';
-  }
-  const asksForLocale = hasType(phrases, 'where', 'locale') && !hasType(phrases, 'worship', 'service');
-  return hasType(phrases, 'nearest') || asksForLocale ? 'nearest' : undefined;
-}
-
-/** A follow-up is a fragment, refers back, or is marked as one without being a complete question. */
-function isFollowUp(phrases: readonly Phrase[]): boolean {
-  if (!hasType(phrases, 'locale', 'worship', 'service', 'schedule')) {
-    return !(hasType(phrases, 'children') && hasType(phrases, 'nearest', 'next', 'where', 'here', 'name'));
-  }
-  if (hasType(phrases, 'there') && !hasType(phrases, 'name', 'here')) {
-    return true;
-  }
-  const firstPhrase = phrases.find(phrase => !isType(phrase, 'filler', 'thanks'));
-  const isMarked = hasType(phrases, 'followUp') || isType(firstPhrase, 'conjunction');
-  return isType(firstPhrase, 'followUp') || (isMarked && !hasType(phrases, 'nearest', 'here'));
+  const hasNoSubject = phrases.every(phrase => isType(phrase, 'filler', 'common', 'person', 'in', 'to'));
+  return hasNoSubject && phrases.some(({isGreeting}) => isGreeting) ? 'greeting' : 'unrelated';
 }
 
 /** Parses a question in English, Filipino or a mix of both. A follow-up refines context.previousQuery. */
 export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
-  const index = context.directory.getSearchIndex();
-  const expectsLocation = !context.position && context.previousQuery?.location.kind === 'device';
-  const words = tokenizeQuestion(question, index.names);
+  const {directory, position, previousQuery} = context;
+  const index = directory.getSearchIndex();
+  const expectsLocation = !position && previousQuery?.location.kind === 'device';
+  const {text, dates} = extractDates(question.slice(0, MAX_QUESTION_LENGTH));
+  const words = tokenizeQuestion(text, index.names);
   const phrases = tagUnlistedNames(tagNames(tagPhrases(words), index), expectsLocation);
-  if (!isAboutDirectory(phrases, context.previousQuery !== undefined)) {
-    const isThanks = hasType(phrases, 'thanks') && !hasType(phrases, 'otherSubject', 'unsupported', 'unknown');
-    return {kind: isThanks ? 'thanks' : 'unrelated'};
+  if (!isAboutDirectory(phrases, previousQuery !== undefined)) {
+    return {kind: getNonQueryKind(phrases)};
   }
 
-  const inherited = isFollowUp(phrases) ? context.previousQuery : undefined;
-  const intent = parseStatedIntent(phrases) ?? inherited?.intent ?? 'services';
+  const inherited = isFollowUp(phrases) ? previousQuery : undefined;
+  const intent = parseIntent(phrases) ?? inherited?.intent ?? 'services';
   const asksForNearest = hasType(phrases, 'nearest') || (expectsLocation && inherited?.intent === 'nearest');
-  const location = parseLocation(phrases, {asksForNearest, asksForSchedule: intent === 'schedule'}, context) ??
-    inherited?.location ?? {kind: 'device'};
-  return {kind: 'query', query: {intent, location, ...parseConstraints(phrases, inherited)}};
+  const statedLocation = parseLocation(phrases, {asksForNearest, asksForSchedule: intent === 'schedule'}, context);
+  const location = statedLocation ?? inherited?.location ?? {kind: 'device'};
+  return {kind: 'query', query: {intent, location, ...parseConstraints(phrases, dates, inherited)}};
 }

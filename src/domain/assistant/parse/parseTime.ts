@@ -1,7 +1,8 @@
 import {MINUTES_PER_HOUR} from '../../time/timeUnits';
 import type {DayPeriod, ServiceConstraints, TimeConstraint, TimeRelation} from '../AssistantQuery';
+import {SUNDAY} from '../vocabulary/constraintPhrases';
 import {findClockTimes, type ClockTime} from './findClockTimes';
-import {hasType, NOUN_TYPES, type Phrase} from './Phrase';
+import {getClause, hasType, NOUN_TYPES, type Phrase} from './Phrase';
 import {selectRequestedPhrases} from './selectRequestedPhrases';
 
 const HALF_DAY_MINUTES = 12 * MINUTES_PER_HOUR;
@@ -21,22 +22,29 @@ function isPm({hour, minute, relation}: ClockTime, period: DayPeriod | undefined
   if (hour === DAWN_SERVICE_HOUR && minute > 0 && relation === 'at' && day?.kind === 'weekly') {
     return false;
   }
-  if (day?.kind === 'weekly' && day.daysOfWeek.every(dayOfWeek => dayOfWeek === 0)) {
+  if (day?.kind === 'weekly' && day.daysOfWeek.every(dayOfWeek => dayOfWeek === SUNDAY)) {
     return hour % 12 < FIRST_AM_HOUR.sunday;
   }
-  return (
-    hour % 12 < (relation === 'before' || relation === 'until' ? FIRST_AM_HOUR.upperBound : FIRST_AM_HOUR.otherDay)
-  );
+  const isUpperBound = relation === 'before' || relation === 'until';
+  return hour % 12 < (isUpperBound ? FIRST_AM_HOUR.upperBound : FIRST_AM_HOUR.otherDay);
+}
+
+/** statedPeriod is the part of the day that the question names anywhere. */
+function getMinuteOfDay(time: ClockTime, statedPeriod: DayPeriod | undefined, context: ServiceConstraints): number {
+  const minuteOfDay = time.hour * MINUTES_PER_HOUR + time.minute;
+  if (time.is24Hour && (time.hour > 12 || time.period === undefined)) {
+    return minuteOfDay;
+  }
+  const previousPeriod = context.time?.kind === 'period' ? context.time.period : undefined;
+  const period = time.period ?? statedPeriod ?? previousPeriod;
+  return (minuteOfDay % HALF_DAY_MINUTES) + (isPm(time, period, context) ? HALF_DAY_MINUTES : 0);
 }
 
 /** In "I get off work at 6, is there a service?", 6 is a bound and not the time of the service. */
 function getRequestedRelation(phrases: readonly Phrase[], {relation, phrase}: ClockTime): TimeRelation {
-  const clause = phrases.filter(({clauseIndex}) => clauseIndex === phrase.clauseIndex);
-  if (
-    !hasType(clause, 'common', 'otherSubject') ||
-    hasType(clause, ...NOUN_TYPES) ||
-    !['at', 'until', 'around'].includes(relation)
-  ) {
+  const clause = getClause(phrases, phrase);
+  const isAboutOtherEvent = hasType(clause, 'common', 'otherSubject') && !hasType(clause, ...NOUN_TYPES);
+  if (!isAboutOtherEvent || !['at', 'until', 'around'].includes(relation)) {
     return relation;
   }
   return phrases.some(other => other.relation === 'before') ? 'before' : 'after';
@@ -58,24 +66,13 @@ export function parseTime(phrases: readonly Phrase[], context: ServiceConstraint
       : period && {kind: 'period', period};
   }
 
-  const previousPeriod = context.time?.kind === 'period' ? context.time.period : undefined;
-  const getMinuteOfDay = (time: ClockTime) => {
-    const minuteOfDay = time.hour * MINUTES_PER_HOUR + time.minute;
-    if (time.is24Hour && (time.hour > 12 || time.period === undefined)) {
-      return minuteOfDay;
-    }
-    return (
-      (minuteOfDay % HALF_DAY_MINUTES) +
-      (isPm(time, time.period ?? period ?? previousPeriod, context) ? HALF_DAY_MINUTES : 0)
-    );
-  };
-  const firstMinute = getMinuteOfDay(first);
+  const firstMinute = getMinuteOfDay(first, period, context);
   if (!second) {
     return {kind: 'clock', relation: getRequestedRelation(phrases, first), minuteOfDay: firstMinute};
   }
 
   // In "10 to 2 pm", the range starts in the morning.
-  const secondMinute = getMinuteOfDay(second);
+  const secondMinute = getMinuteOfDay(second, period, context);
   const startMinute = firstMinute > secondMinute && !first.period ? firstMinute % HALF_DAY_MINUTES : firstMinute;
   return {kind: 'range', min: Math.min(startMinute, secondMinute), max: Math.max(startMinute, secondMinute)};
 }

@@ -1,11 +1,10 @@
-import {findNeighbor, isType, NOUN_TYPES, type Phrase} from './Phrase';
+import {findPrevious, isType, NOUN_TYPES, type Phrase} from './Phrase';
 
 /** Tests for "not on Sunday" and "hindi ako marunong mag-Tagalog". */
 export function isNegated(phrases: readonly Phrase[], phrase: Phrase): boolean {
-  const previous = findNeighbor(
+  const previous = findPrevious(
     phrases,
     phrases.indexOf(phrase),
-    -1,
     'filler',
     'common',
     'possessive',
@@ -17,7 +16,7 @@ export function isNegated(phrases: readonly Phrase[], phrase: Phrase): boolean {
 }
 
 /**
- * Returns the candidates that belong to the request, not to the story around it:
+ * Returns the candidates that belong to the request, not to its background:
  * "tonight" in "I was away this morning, is there a service tonight?"
  */
 export function keepRequestClause(phrases: readonly Phrase[], candidates: readonly Phrase[]): Phrase[] {

@@ -16,10 +16,12 @@ function findMeaning(words: Word[]): Meaning | undefined {
     return {type: 'number', digits: joinedText};
   }
   const vocabulary = getVocabulary();
+  // A preposition does not join the name after it: "sa Kayan" is not "sakayan".
+  const canJoin = joinedText.length >= MIN_JOINED_LENGTH && vocabulary.get(spellings[0] ?? '')?.type !== 'in';
   return (
     vocabulary.get(words.map(({text}) => text).join(' ')) ??
     vocabulary.get(spellings.join(' ')) ??
-    (joinedText.length >= MIN_JOINED_LENGTH ? vocabulary.get(joinedText) : undefined)
+    (canJoin ? vocabulary.get(joinedText) : undefined)
   );
 }
 

@@ -1,9 +1,18 @@
 import {DESIGNATOR_TERMS} from '../../search/nameVocabulary';
-import {createPhrase, findNeighbor, hasType, isCapitalized, isType, NOUN_TYPES, type Phrase} from './Phrase';
+import {BENEFICIARY_PREPOSITIONS, INFLECTED_WORD_PATTERN} from '../vocabulary/contextWords';
+import {
+  createPhrase,
+  findNext,
+  findPrevious,
+  hasType,
+  isCapitalized,
+  isText,
+  isType,
+  NOUN_TYPES,
+  type Phrase,
+} from './Phrase';
 
 const MIN_NAME_LENGTH = 3;
-/** Affixes of English and Filipino verbs and adverbs. A capitalized word is not matched. */
-const INFLECTED_WORD_PATTERN = /^((n|m|p)(ag|aka|aki)[a-z]{4,}|[a-z]{3,}(ing|ed|ly))$/;
 
 function isNameWord(phrase: Phrase | undefined): boolean {
   return (
@@ -14,20 +23,19 @@ function isNameWord(phrase: Phrase | undefined): boolean {
 
 /** Tests for "near the airport", which is not the user's position, unlike "near my hotel". */
 function isLandmark(phrases: readonly Phrase[], index: number): boolean {
-  const previous = findNeighbor(phrases, index, -1, 'filler');
-  return (
-    isType(phrases[index], 'otherSubject') &&
-    (isType(previous, 'near') ||
-      (isType(previous, 'to') && isType(findNeighbor(phrases, index, -1, 'filler', 'to'), 'locale'))) &&
-    !isType(phrases[index + 1], 'possessive')
-  );
+  if (!isType(phrases[index], 'otherSubject') || isType(phrases[index + 1], 'possessive')) {
+    return false;
+  }
+  const previous = findPrevious(phrases, index, 'filler');
+  const head = findPrevious(phrases, index, 'filler', 'to');
+  return isType(previous, 'near') || (isType(previous, 'to') && isType(head, 'locale'));
 }
 
 /** Tests whether the phrases from start to end, exclusive, stand where only a location can. */
 function isInLocationSlot(phrases: readonly Phrase[], start: number, end: number): boolean {
-  const previous = findNeighbor(phrases, start, -1, 'filler', 'common', 'where', 'unknown');
-  const head = previous && findNeighbor(phrases, phrases.indexOf(previous), -1, 'filler', 'constraint');
-  const next = findNeighbor(phrases, end - 1, 1);
+  const previous = findPrevious(phrases, start, 'filler', 'common', 'where', 'unknown');
+  const head = previous && findPrevious(phrases, phrases.indexOf(previous), 'filler', 'constraint');
+  const next = findNext(phrases, end - 1);
   if (isType(next, 'possessive')) {
     return false;
   }
@@ -38,7 +46,7 @@ function isInLocationSlot(phrases: readonly Phrase[], start: number, end: number
     return isType(head, ...NOUN_TYPES);
   }
   // A service is for a kind of person, but a schedule is for a locale.
-  if (previous?.text === 'for' || previous?.text === 'para sa') {
+  if (isText(previous, BENEFICIARY_PREPOSITIONS)) {
     return isType(head, 'schedule');
   }
   if (isType(previous, 'of', 'to')) {
@@ -47,7 +55,7 @@ function isInLocationSlot(phrases: readonly Phrase[], start: number, end: number
   // Without a preposition: "Narnia locale", "worship service Narnia", "how about Narnia".
   const isBesideNoun =
     isType(next, 'locale', 'worship') ||
-    (next === undefined && isType(findNeighbor(phrases, start, -1), 'locale', 'worship', 'schedule', 'followUp'));
+    (next === undefined && isType(findPrevious(phrases, start), 'locale', 'worship', 'schedule', 'followUp'));
   return isBesideNoun && !hasType(phrases, 'here', 'nearest', 'next');
 }
 
@@ -67,10 +75,9 @@ export function tagUnlistedNames(phrases: readonly Phrase[], expectsLocation: bo
 
     const words = taggedPhrases.slice(start, end).flatMap(phrase => phrase.words);
     const name = {...createPhrase(words, {type: 'name'}), recordIndexes: []};
-    if (
-      startsWithLandmark ||
-      (name.text.length >= MIN_NAME_LENGTH && (isBareLocation || isInLocationSlot(taggedPhrases, start, end)))
-    ) {
+    const isLongEnough = name.text.length >= MIN_NAME_LENGTH;
+    const isLocation = isLongEnough && (isBareLocation || isInLocationSlot(taggedPhrases, start, end));
+    if (startsWithLandmark || isLocation) {
       taggedPhrases.splice(start, end - start, name);
     }
   }

@@ -1,4 +1,4 @@
-import type {DayConstraint, DayPeriod, TimeRelation} from '../AssistantQuery';
+import type {DayConstraint, DayPeriod, StatedDate, TimeRelation} from '../AssistantQuery';
 import type {GRAMMAR_PHRASES} from './grammarPhrases';
 import type {TOPIC_PHRASES} from './topicPhrases';
 import type {UNRELATED_PHRASES} from './unrelatedPhrases';
@@ -20,8 +20,10 @@ export interface Meaning {
   type: PhraseType;
   language?: string;
   day?: DayConstraint;
+  date?: StatedDate;
   period?: DayPeriod;
   relation?: TimeRelation;
   /** The value of a number in digits. "730" stands for 7:30. */
   digits?: string;
+  isGreeting?: boolean;
 }

@@ -2,6 +2,13 @@ import type {DayConstraint, DayPeriod, TimeRelation} from '../AssistantQuery';
 
 /** Stands for every sign language of the dataset. */
 export const ANY_SIGN_LANGUAGE = 'Sign';
+/** Languages that the directory lists under several labels. */
+export const LANGUAGE_LABELS: ReadonlyMap<string, string[]> = new Map([
+  [ANY_SIGN_LANGUAGE, ['Filipino Sign', 'English Sign']],
+  ['Visayan', ['Visayan', 'Cebuano']],
+]);
+
+export const SUNDAY = 0;
 export const WEEKEND_DAYS = [6, 0];
 export const MIDWEEK_DAYS = [1, 2, 3, 4, 5];
 

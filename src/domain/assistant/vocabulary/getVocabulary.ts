@@ -1,8 +1,10 @@
 import {splitList} from '../../search/splitList';
 import {COMMON_WORDS} from './commonWords';
 import {DAY_PHRASES, HOUR_PHRASES, LANGUAGE_PHRASES, PERIOD_PHRASES, RELATION_PHRASES} from './constraintPhrases';
+import {DATE_PHRASES} from './datePhrases';
 import {FILLER_PHRASES} from './fillerPhrases';
 import {GRAMMAR_PHRASES} from './grammarPhrases';
+import {GREETING_PHRASES} from './greetingPhrases';
 import type {Meaning} from './Meaning';
 import {TOPIC_PHRASES} from './topicPhrases';
 import {UNRELATED_PHRASES} from './unrelatedPhrases';
@@ -25,11 +27,13 @@ export function listVocabularyEntries(): VocabularyEntry[] {
   return [
     ...listTableEntries(COMMON_WORDS, () => ({type: 'common'})),
     ...listTableEntries(FILLER_PHRASES, () => ({type: 'filler'})),
+    ...listEntries(GREETING_PHRASES, {type: 'filler', isGreeting: true}),
     ...listTableEntries({...UNRELATED_PHRASES, ...GRAMMAR_PHRASES, ...TOPIC_PHRASES}, type => ({type})),
     ...listTableEntries(LANGUAGE_PHRASES, language => ({type: 'constraint', language})),
     ...listTableEntries(PERIOD_PHRASES, period => ({type: 'constraint', period})),
     ...listTableEntries(RELATION_PHRASES, relation => ({type: 'relation', relation})),
     ...DAY_PHRASES.flatMap(({phrases, day, period}) => listEntries(phrases, {type: 'constraint', day, period})),
+    ...DATE_PHRASES.flatMap(({phrases, date}) => listEntries(phrases, {type: 'constraint', date})),
     ...HOUR_PHRASES.flatMap((phrases, index) => listEntries(phrases, {type: 'number', digits: String(index + 1)})),
   ];
 }

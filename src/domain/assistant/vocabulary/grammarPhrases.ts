@@ -43,7 +43,7 @@ export const GRAMMAR_PHRASES = {
   person: `
     si, ni, kay, sina, name is, im, i am, this is, ka, bro, brod, sis, brother, sister, ate, kuya, tita, tito, lola,
     lolo`,
-  clockPrefix: `alas, ala`,
+  clockPrefix: `alas, ala, ika`,
   clockSuffix: `oclock, o clock, ish, h, hrs`,
   halfPast: `y medya, imedya, medya, y media, thirty, trenta, treinta, half past`,
   /** Follows a number that is not a time. */
