@@ -27,6 +27,13 @@ describe('buildDataset', () => {
     ]);
   });
 
+  it('replaces a city that contains a clock time with the region, and warns', () => {
+    const {dataset, warnings} = buildFromFiles({locales: formatLocalesCsv({city: 'Thu 6am', region: 'Rizal'})});
+
+    expect(dataset.locales[0]?.city).toBe('Rizal');
+    expect(warnings).toEqual([expect.stringContaining('contains a clock time')]);
+  });
+
   it('reads the optional service columns', () => {
     const services = formatServicesCsv({
       secondLanguage: 'Nihongo',

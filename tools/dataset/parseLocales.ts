@@ -19,6 +19,8 @@ export const LOCALES_FORMAT: TableFormat = {
   aliases: {latitude: 'lat', longitude: 'lon', lng: 'lon', tz: 'timezone'},
 };
 
+const CLOCK_TIME_PATTERN = /\d\s?[ap]m\b/i;
+
 const descriptionSchema = z.object({
   id: textSchema,
   name: textSchema,
@@ -50,6 +52,16 @@ function checkUniqueIds(rows: readonly CsvRow[], log: BuildLog): void {
   }
 }
 
+/** A city that was cut from an address can be a note about service times, which rows would show as a schedule. */
+function resolveCity(row: CsvRow, {name, city, region}: z.infer<typeof descriptionSchema>, log: BuildLog): string {
+  if (!CLOCK_TIME_PATTERN.test(city)) {
+    return city;
+  }
+  const replacement = region ?? name;
+  log.warnings.push(formatCellMessage(row, 'city', `contains a clock time; using "${replacement}"`));
+  return replacement;
+}
+
 /** Returns the valid rows of locales.csv and logs the others. */
 export function parseLocales(rows: readonly CsvRow[], nowMs: number, log: BuildLog): Omit<Locale, 'schedules'>[] {
   const dateSchema = z.object({updatedAt: createDateSchema(listColumnValues(rows, 'updatedAt'))});
@@ -66,7 +78,7 @@ export function parseLocales(rows: readonly CsvRow[], nowMs: number, log: BuildL
       datedRows.push({row, updatedAt});
     }
     if (description && location && timezone && updatedAt) {
-      locales.push({...description, ...location, timezone, updatedAt});
+      locales.push({...description, ...location, city: resolveCity(row, description, log), timezone, updatedAt});
     }
   }
 
