@@ -11,8 +11,8 @@ import type {LocationProvider} from './LocationProvider';
 import type {MapSurfaceProps} from './MapSurfaceProps';
 import type {Notifier} from './Notifier';
 
-/** Everything the app needs from the phone. An entry point passes one implementation to App. */
-export interface Services {
+/** The services that have no UI. Thunks depend on these alone. */
+export interface CoreServices {
   appearance: AppearanceController;
   calendar: CalendarWriter;
   datasetHost: DatasetHost;
@@ -24,6 +24,10 @@ export interface Services {
   storage: StorageProvider;
   /** Returns the lowercase hexadecimal SHA-256 of text's UTF-8 encoding. */
   computeSha256: (text: string) => Promise<string>;
+}
+
+/** Everything the app needs from the phone. An entry point passes one implementation to App. */
+export interface Services extends CoreServices {
   DatePicker: ComponentType<DatePickerProps>;
   /** Undefined in an Android build with no Google Maps key, where mounting a map crashes the process. */
   MapSurface: ComponentType<MapSurfaceProps> | undefined;

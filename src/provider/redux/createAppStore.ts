@@ -1,7 +1,7 @@
 import {combineSlices, configureStore, type ThunkAction, type UnknownAction} from '@reduxjs/toolkit';
 import {getDefaultSettings} from '../../domain/settings/getDefaultSettings';
 import type {LocationFix} from '../../services/LocationProvider';
-import type {Services} from '../../services/Services';
+import type {CoreServices} from '../../services/Services';
 import type {DatasetStorage} from '../../storage/dataset/datasetStorage';
 import {openUserStorage, type UserStorage} from '../../storage/user/openUserStorage';
 import {createSharedTask, type SharedTask} from './createSharedTask';
@@ -15,7 +15,7 @@ import {settingsSlice} from './slices/settingsSlice';
 import {createVisitsState, visitsSlice} from './slices/visitsSlice';
 
 export interface ThunkDependencies {
-  services: Services;
+  services: CoreServices;
   datasetStorage: DatasetStorage;
   userStorage: UserStorage;
   /** Serializes reminder changes, each of which spans a notifier call and a write. */
@@ -34,7 +34,7 @@ const rootReducer = combineSlices(
   visitsSlice,
 );
 
-export function createAppStore(services: Services, datasetStorage: DatasetStorage) {
+export function createAppStore(services: CoreServices, datasetStorage: DatasetStorage) {
   const userStorage = openUserStorage(services.storage);
   const extraArgument: ThunkDependencies = {
     services,

@@ -4,10 +4,10 @@ import type {Reminder} from '../../../domain/saved/savedRecords';
 import {formatNotificationText} from '../../../domain/reminder/formatNotificationText';
 import {formatClockTime} from '../../../domain/time/formatTime';
 import type {LocaleDirectory} from '../../../domain/dataset/LocaleDirectory';
-import type {Services} from '../../../services/Services';
+import type {CoreServices} from '../../../services/Services';
 
 /** Schedules reminder's notification when it is enabled and directory lists its service, and cancels it otherwise. */
-export function syncNotification({notifier, device}: Services, directory: LocaleDirectory, reminder: Reminder) {
+export function syncNotification({notifier, device}: CoreServices, directory: LocaleDirectory, reminder: Reminder) {
   const target = findReminderTarget(directory, reminder);
   if (!target || !reminder.enabled) {
     return notifier.cancel(reminder.notificationId);
