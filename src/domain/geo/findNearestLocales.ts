@@ -1,7 +1,6 @@
 import {around} from 'geokdbush';
 import type {Locale} from '../dataset/datasetSchema';
 import type {LocaleDirectory} from '../dataset/LocaleDirectory';
-import {findNextService, type ServiceOccurrence} from '../schedule/findNextService';
 import {createLocalePredicate, type LocalePredicate} from '../schedule/scheduleIndex';
 import {hasConstraints, type ServiceFilter} from '../schedule/serviceFilter';
 import {getDistanceKm} from './getDistanceKm';
@@ -18,8 +17,6 @@ export interface NearestQuery {
 
 export interface LocaleMatch {
   locale: Locale;
-  /** The next service that matches the filter. Undefined only when the filter has no constraints. */
-  nextService: ServiceOccurrence | undefined;
   /** Distance from the query's origin, which is not always the device. */
   distanceKm: number;
 }
@@ -42,10 +39,6 @@ export function findNearestLocales(directory: LocaleDirectory, query: NearestQue
 
   return localeIndexes.map(localeIndex => {
     const locale = directory.getLocale(localeIndex);
-    return {
-      locale,
-      nextService: findNextService(locale, nowMs, directory.timezoneRules, filter),
-      distanceKm: getDistanceKm(origin, locale),
-    };
+    return {locale, distanceKm: getDistanceKm(origin, locale)};
   });
 }

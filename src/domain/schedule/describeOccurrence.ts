@@ -1,9 +1,15 @@
-import {formatClockTime, formatEpochDay} from '../time/formatTime';
-import {getDayOfWeek} from '../time/localTime';
+import {formatClockTime} from '../time/formatTime';
+import {getDayOfWeek, type LocalTime} from '../time/localTime';
 import type {TimeContext} from '../time/TimeContext';
-import {DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE} from '../time/timeUnits';
+import {DAYS_PER_WEEK, MINUTES_PER_HOUR, MS_PER_MINUTE} from '../time/timeUnits';
 import {getLocalTime} from '../time/timezoneRules';
-import {getShortWeekdayName, SCHEDULE_LABELS, type LanguageCode} from './scheduleLabels';
+import {
+  formatMonthAndDay,
+  getShortWeekdayName,
+  SCHEDULE_LABELS,
+  type LanguageCode,
+  type ScheduleLabels,
+} from './scheduleLabels';
 
 /** An instant and the zone whose clocks it is quoted in. */
 export interface ZonedInstant {
@@ -22,42 +28,24 @@ export interface OccurrenceText {
   countdown: string;
 }
 
-/** Returns the number of calendar days, in the instant's zone, from now to the instant. */
-function countDaysAhead({startMs, timezone}: ZonedInstant, {nowMs, timezoneRules}: TimeContext): number {
-  return (
-    getLocalTime(startMs, timezone, timezoneRules).epochDay - getLocalTime(nowMs, timezone, timezoneRules).epochDay
-  );
-}
-
 /** "Today" and "Tomorrow" are ambiguous unless the phone and timezone are on the same date. */
 export function isOnDeviceDate(timezone: string, {nowMs, timezoneRules, deviceTimezone}: TimeContext): boolean {
-  return (
-    deviceTimezone !== undefined &&
-    getLocalTime(nowMs, deviceTimezone, timezoneRules).epochDay ===
-      getLocalTime(nowMs, timezone, timezoneRules).epochDay
-  );
+  const getCurrentEpochDay = (zone: string) => getLocalTime(nowMs, zone, timezoneRules).epochDay;
+  return deviceTimezone !== undefined && getCurrentEpochDay(deviceTimezone) === getCurrentEpochDay(timezone);
 }
 
-function formatDay(instant: ZonedInstant, context: TimeContext, languageCode: LanguageCode): string {
-  const labels = SCHEDULE_LABELS[languageCode];
-  const dayCount = countDaysAhead(instant, context);
-  if (dayCount <= 1 && isOnDeviceDate(instant.timezone, context)) {
-    return dayCount === 0 ? labels.today : labels.tomorrow;
-  }
-
-  const {epochDay} = getLocalTime(instant.startMs, instant.timezone, context.timezoneRules);
+function formatWeekday(epochDay: number, daysAhead: number, languageCode: LanguageCode): string {
   const weekday = getShortWeekdayName(getDayOfWeek(epochDay), languageCode);
-  return dayCount >= DAYS_PER_WEEK ? `${weekday}, ${formatEpochDay(epochDay, 'MMM d')}` : weekday;
+  return daysAhead >= DAYS_PER_WEEK ? `${weekday}, ${formatMonthAndDay(epochDay, languageCode)}` : weekday;
 }
 
-function formatDeviceTime(instant: ZonedInstant, context: TimeContext, languageCode: LanguageCode): string | undefined {
+function formatDeviceTime(startMs: number, localeTime: LocalTime, context: TimeContext, languageCode: LanguageCode) {
   const {timezoneRules, deviceTimezone, uses24HourClock} = context;
   if (deviceTimezone === undefined) {
     return undefined;
   }
 
-  const localeTime = getLocalTime(instant.startMs, instant.timezone, timezoneRules);
-  const deviceTime = getLocalTime(instant.startMs, deviceTimezone, timezoneRules);
+  const deviceTime = getLocalTime(startMs, deviceTimezone, timezoneRules);
   const isSameDate = deviceTime.epochDay === localeTime.epochDay;
   if (isSameDate && deviceTime.minuteOfDay === localeTime.minuteOfDay) {
     return undefined;
@@ -68,26 +56,31 @@ function formatDeviceTime(instant: ZonedInstant, context: TimeContext, languageC
   return SCHEDULE_LABELS[languageCode].formatDeviceTime(isSameDate ? time : `${weekday} ${time}`);
 }
 
-function formatCountdown(instant: ZonedInstant, context: TimeContext, languageCode: LanguageCode): string {
-  const labels = SCHEDULE_LABELS[languageCode];
-  const minuteCount = Math.ceil((instant.startMs - context.nowMs) / MS_PER_MINUTE);
-  if (minuteCount >= MINUTES_PER_DAY) {
-    return labels.formatDayCountdown(Math.max(1, countDaysAhead(instant, context)));
+function formatCountdown(remainingMs: number, daysAhead: number, labels: ScheduleLabels): string {
+  if (daysAhead > 1) {
+    return labels.formatDayCountdown(daysAhead);
   }
+  const minuteCount = Math.ceil(remainingMs / MS_PER_MINUTE);
   return labels.formatHourCountdown(Math.floor(minuteCount / MINUTES_PER_HOUR), minuteCount % MINUTES_PER_HOUR);
 }
 
 /** Words an instant that is later than context.nowMs. */
 export function describeOccurrence(
-  instant: ZonedInstant,
+  {startMs, timezone}: ZonedInstant,
   context: TimeContext,
   languageCode: LanguageCode = 'en',
 ): OccurrenceText {
-  const {minuteOfDay} = getLocalTime(instant.startMs, instant.timezone, context.timezoneRules);
+  const {nowMs, timezoneRules, uses24HourClock} = context;
+  const labels = SCHEDULE_LABELS[languageCode];
+  const localeTime = getLocalTime(startMs, timezone, timezoneRules);
+  const daysAhead = localeTime.epochDay - getLocalTime(nowMs, timezone, timezoneRules).epochDay;
+  const relativeDay = [labels.today, labels.tomorrow][daysAhead];
+  const usesRelativeDay = relativeDay !== undefined && isOnDeviceDate(timezone, context);
+
   return {
-    day: formatDay(instant, context, languageCode),
-    time: formatClockTime(minuteOfDay, context.uses24HourClock),
-    deviceTime: formatDeviceTime(instant, context, languageCode),
-    countdown: formatCountdown(instant, context, languageCode),
+    day: usesRelativeDay ? relativeDay : formatWeekday(localeTime.epochDay, daysAhead, languageCode),
+    time: formatClockTime(localeTime.minuteOfDay, uses24HourClock),
+    deviceTime: formatDeviceTime(startMs, localeTime, context, languageCode),
+    countdown: formatCountdown(startMs - nowMs, daysAhead, labels),
   };
 }

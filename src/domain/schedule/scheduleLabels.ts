@@ -1,4 +1,5 @@
 import type {ServiceSchedule} from '../dataset/datasetSchema';
+import {MS_PER_DAY} from '../time/timeUnits';
 
 /** A language in which the app words text. Only the assistant uses Filipino. */
 export type LanguageCode = 'en' | 'fil';
@@ -7,6 +8,7 @@ export interface ScheduleLabels {
   /** Indexed by dayOfWeek. */
   weekdays: readonly string[];
   shortWeekdays: readonly string[];
+  shortMonths: readonly string[];
   today: string;
   tomorrow: string;
   children: string;
@@ -30,6 +32,7 @@ export const SCHEDULE_LABELS: Record<LanguageCode, ScheduleLabels> = {
   en: {
     weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
     shortWeekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+    shortMonths: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
     today: 'Today',
     tomorrow: 'Tomorrow',
     children: 'Children',
@@ -38,12 +41,13 @@ export const SCHEDULE_LABELS: Record<LanguageCode, ScheduleLabels> = {
     serviceTypes: {midweek: 'Midweek', weekend: 'Weekend', special: 'Special'},
     languageNames: new Map([['Unspecified', 'Language not listed']]),
     formatDeviceTime: time => `(${time} your time)`,
-    formatDayCountdown: dayCount => (dayCount === 1 ? 'in 1 day' : `in ${dayCount} days`),
+    formatDayCountdown: dayCount => `in ${dayCount} days`,
     formatHourCountdown: (hourCount, minuteCount) => `in ${joinDurationParts(hourCount, 'h', minuteCount)}`,
   },
   fil: {
     weekdays: ['Linggo', 'Lunes', 'Martes', 'Miyerkules', 'Huwebes', 'Biyernes', 'Sabado'],
     shortWeekdays: ['Linggo', 'Lunes', 'Martes', 'Miyerkules', 'Huwebes', 'Biyernes', 'Sabado'],
+    shortMonths: ['Ene', 'Peb', 'Mar', 'Abr', 'Mayo', 'Hun', 'Hul', 'Ago', 'Set', 'Okt', 'Nob', 'Dis'],
     today: 'Ngayon',
     tomorrow: 'Bukas',
     children: 'PNK',
@@ -68,17 +72,23 @@ export const SCHEDULE_LABELS: Record<LanguageCode, ScheduleLabels> = {
 };
 
 export function getWeekdayName(dayOfWeek: number, languageCode: LanguageCode = 'en'): string {
-  return getWeekdayLabel(SCHEDULE_LABELS[languageCode].weekdays, dayOfWeek);
+  return getLabelAt(SCHEDULE_LABELS[languageCode].weekdays, dayOfWeek);
 }
 
 export function getShortWeekdayName(dayOfWeek: number, languageCode: LanguageCode = 'en'): string {
-  return getWeekdayLabel(SCHEDULE_LABELS[languageCode].shortWeekdays, dayOfWeek);
+  return getLabelAt(SCHEDULE_LABELS[languageCode].shortWeekdays, dayOfWeek);
 }
 
-function getWeekdayLabel(labels: readonly string[], dayOfWeek: number): string {
-  const label = labels[dayOfWeek];
+/** Returns for example "Jan 17". */
+export function formatMonthAndDay(epochDay: number, languageCode: LanguageCode): string {
+  const date = new Date(epochDay * MS_PER_DAY);
+  return `${getLabelAt(SCHEDULE_LABELS[languageCode].shortMonths, date.getUTCMonth())} ${date.getUTCDate()}`;
+}
+
+function getLabelAt(labels: readonly string[], index: number): string {
+  const label = labels[index];
   if (label === undefined) {
-    throw new RangeError(`dayOfWeek must be 0 to 6, received ${dayOfWeek}`);
+    throw new RangeError(`index must be 0 to ${labels.length - 1}, received ${index}`);
   }
   return label;
 }

@@ -1,4 +1,4 @@
-import {UTCDate} from '@date-fns/utc';
+import {UTCDateMini} from '@date-fns/utc/date/mini';
 import {format} from 'date-fns/format';
 import {parseEpochDay} from './localTime';
 import {MINUTES_PER_HOUR, MS_PER_DAY} from './timeUnits';
@@ -29,7 +29,7 @@ export function formatClockTime(minuteOfDay: number, uses24HourClock: boolean): 
 
 /** Formats a calendar date with a date-fns pattern. The default gives "Dec 30, 2026". */
 export function formatEpochDay(epochDay: number, pattern = 'MMM d, yyyy'): string {
-  return format(new UTCDate(epochDay * MS_PER_DAY), pattern);
+  return format(new UTCDateMini(epochDay * MS_PER_DAY), pattern);
 }
 
 /** Formats a YYYY-MM-DD date as formatEpochDay does. */

@@ -9,7 +9,11 @@ import {DATASET_FORMAT_VERSION, DATASET_KEYS} from '../storageKeys';
 function memoize<Value, Key = void>(load: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return key => {
-    const value = cache.get(key) ?? load(key);
+    const cachedValue = cache.get(key);
+    if (cachedValue !== undefined) {
+      return cachedValue;
+    }
+    const value = load(key);
     cache.set(key, value);
     return value;
   };
@@ -51,7 +55,7 @@ export function readDatasetSlot(store: KeyValueStore): LocaleDirectory | undefin
 
   const summary = readJson<DatasetSummary>(store, DATASET_KEYS.summary);
   const spatialIndex = KDBush.from(readBuffer(store, DATASET_KEYS.spatialIndex));
-  const coordinates = new Float64Array(readBuffer(store, DATASET_KEYS.coordinates));
+  const getCoordinates = memoize(() => new Float64Array(readBuffer(store, DATASET_KEYS.coordinates)));
   const getLocale = memoize((index: number) => readJson<Locale>(store, `${DATASET_KEYS.localePrefix}${index}`));
   const getIndexesById = memoize(
     () => new Map(readJson<string[]>(store, DATASET_KEYS.localeIds).map((id, localeIndex) => [id, localeIndex])),
@@ -66,6 +70,7 @@ export function readDatasetSlot(store: KeyValueStore): LocaleDirectory | undefin
       return localeIndex === undefined ? undefined : getLocale(localeIndex);
     },
     getPosition(localeIndex) {
+      const coordinates = getCoordinates();
       const lat = coordinates[localeIndex * 2];
       const lon = coordinates[localeIndex * 2 + 1];
       if (lat === undefined || lon === undefined) {

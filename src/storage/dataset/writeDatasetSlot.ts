@@ -10,6 +10,8 @@ import type {KeyValueStore} from '../../services/KeyValueStore';
 import {DATASET_FORMAT_VERSION, DATASET_KEYS} from '../storageKeys';
 
 const WRITE_BATCH_SIZE = 500;
+/** Half of the default, so that a 20-row query measures fewer locales. */
+const SPATIAL_NODE_SIZE = 32;
 
 export type DatasetRelease = Pick<DatasetManifest, 'version' | 'generatedAt'>;
 
@@ -19,7 +21,7 @@ function encodeCoordinates(locales: readonly Locale[]): ArrayBuffer {
 }
 
 function encodeSpatialIndex(locales: readonly Locale[]): ArrayBuffer {
-  const spatialIndex = new KDBush(locales.length);
+  const spatialIndex = new KDBush(locales.length, SPATIAL_NODE_SIZE);
   locales.forEach(({lat, lon}) => spatialIndex.add(lon, lat));
   return new Uint8Array(spatialIndex.finish().data).slice().buffer;
 }
