@@ -14,7 +14,7 @@ export default defineConfig({
     {name: 'screenshots', testMatch: 'captureScreenshots.ts'},
   ],
   use: {
-    baseURL: `http://localhost:${PORT}`,
+    baseURL: `http://127.0.0.1:${PORT}`,
     viewport: {width: 390, height: 844},
     contextOptions: {reducedMotion: 'reduce'},
     launchOptions: {executablePath: findChromiumPath()},

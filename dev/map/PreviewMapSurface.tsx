@@ -7,15 +7,15 @@ import {MapContent} from './MapContent';
 
 /** Stands in for the phone's map in the browser: Natural Earth land, the dataset's names and the app's own markers. */
 export function PreviewMapSurface(props: MapSurfaceProps) {
-  const {pins, cameraBounds, overlayInsets} = props;
+  const {pins, cameraBounds} = props;
 
   return (
-    <ViewportContainer overlayInsets={overlayInsets}>
-      {viewport => (
+    <ViewportContainer overlayInsets={props.overlayInsets}>
+      {({viewport, overlayInsets}) => (
         <MapContainer
           onCreate={map => setCamera(map, getCameraForBounds(cameraBounds, viewport, pins), overlayInsets, false)}
         >
-          {map => <MapContent {...props} map={map} viewport={viewport} />}
+          {map => <MapContent {...props} map={map} viewport={viewport} overlayInsets={overlayInsets} />}
         </MapContainer>
       )}
     </ViewportContainer>

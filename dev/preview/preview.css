@@ -36,6 +36,11 @@ textarea {
   visibility: hidden;
 }
 
+/* A phone detaches inactive tabs. The browser only stacks them behind the active one, where they still take focus. */
+[aria-hidden='true'][class*='r-zIndex'] {
+  visibility: hidden;
+}
+
 .date-picker {
   min-height: 48px;
   padding: 0 14px;

@@ -12,7 +12,11 @@ const CONTROL_SELECTOR =
 async function listAxeViolations(page: Page) {
   const tags = ['cat.color', 'cat.name-role-value', 'cat.aria', 'cat.forms', 'cat.text-alternatives'];
   // color-contrast-enhanced is the 7:1 level. The app's target is 4.5:1, which color-contrast checks.
-  const {violations} = await new AxeBuilder({page}).withTags(tags).disableRules('color-contrast-enhanced').analyze();
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .withTags(tags)
+    .disableRules('color-contrast-enhanced')
+    .analyze();
   return violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
 }
 

@@ -19,7 +19,7 @@ describe('first launch', () => {
 
     await pressButton('Not now');
 
-    expect(screen.getByRole('tab', {name: 'Map'})).toBeSelected();
+    expect(screen.getByTestId('tab-map')).toBeSelected();
     expect(location.permission).toBe('undetermined');
   });
 
@@ -30,7 +30,7 @@ describe('first launch', () => {
 
     await restartApp(services);
 
-    expect(screen.getByRole('tab', {name: 'Nearby'})).toBeSelected();
+    expect(screen.getByTestId('tab-nearby')).toBeSelected();
   });
 
   it('shows a loading state during the download', async () => {

@@ -120,7 +120,7 @@ describe('a reminder whose service was removed', () => {
 
   it('is flagged in its row and on the Saved tab', () => {
     expect(getLocaleRow('mabini')).toHaveTextContent(/Service no longer listed/);
-    expect(screen.getByRole('tab', {name: 'Saved, 1 to review'})).toBeOnTheScreen();
+    expect(screen.getByTestId('tab-saved')).toHaveAccessibleName('Saved, 1 to review');
   });
 
   it('is replaced by a reminder for another service', async () => {

@@ -23,7 +23,7 @@ export const selectOption = (name: Name) => pressElement(screen.getByRole('radio
 export const toggleSwitch = (name: Name) => pressElement(screen.getByRole('switch', {name}));
 export const toggleFavorite = (localeName: string) =>
   pressElement(screen.getByRole('checkbox', {name: `Favorite ${localeName}`}));
-export const openTab = (name: string) => pressElement(screen.getByRole('tab', {name: new RegExp(`^${name}`)}));
+export const openTab = (name: string) => pressElement(screen.getByTestId(`tab-${name.toLowerCase()}`));
 
 export async function findNearby() {
   await openTab('Nearby');

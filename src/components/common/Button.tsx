@@ -45,7 +45,7 @@ export function Button({label, variant = 'filled', icon, isBusy = false, ...touc
 /** A button that shares the width of a WrappingRow. */
 export const RowButton = styled(Button)`
   flex-grow: 1;
-  min-width: 45%;
+  min-width: 42%;
   max-width: 100%;
 `;
 

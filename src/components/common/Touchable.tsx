@@ -6,6 +6,8 @@ import {useTheme} from 'styled-components/native';
 export interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
   disabled?: boolean;
+  /** False keeps a touch that an ancestor's pan responder tries to take. */
+  cancelable?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children?: ReactNode;

@@ -15,7 +15,7 @@ interface Props {
 
 export function ScreenHeader({title, onBack, children}: Props) {
   return (
-    <Container $hasBackButton={onBack !== undefined}>
+    <Container $gap={4} $hasBackButton={onBack !== undefined}>
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
       {title !== undefined && (
         <ThemedText variant={onBack ? 'heading' : 'title'} role="heading">

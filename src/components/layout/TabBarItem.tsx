@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import styled from 'styled-components/native';
 import {SIZES} from '../../theme/metrics';
 import {Icon, type IconName} from '../common/Icon';
@@ -21,7 +22,8 @@ export function TabBarItem({label, icon, isSelected, badgeCount, onPress}: Props
 
   return (
     <Target
-      role="tab"
+      // The tab role has no VoiceOver trait.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount} to review` : label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

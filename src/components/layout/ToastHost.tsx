@@ -19,7 +19,8 @@ function ToastCard({message, tone, action}: ToastContent) {
     <Card>
       {tone === 'success' ? <Icon name="check-circle" /> : <Icon name="alert-circle" color="danger" />}
       <Message weight="medium">{message}</Message>
-      {action && <TextButton label={action.label} onPress={handleActionPress} />}
+      {/* The toast's swipe gesture would take the touch after 2 dp of movement. */}
+      {action && <TextButton label={action.label} cancelable={false} onPress={handleActionPress} />}
     </Card>
   );
 }

@@ -37,7 +37,7 @@ export function DatasetGate({title, onBack, children}: Props) {
           <Button label="Retry" icon="refresh" isBusy={isRefreshing} onPress={() => void dispatch(refreshDataset())} />
         </EmptyState>
       ) : (
-        <LoadingRows title="Loading locales…" message="They’re saved on this device, so Dalo works offline." />
+        <LoadingRows title="Loading locales…" message="One download, then Dalo works offline." />
       )}
     </ScreenContainer>
   );

@@ -1,7 +1,11 @@
 import type {LanguageCode} from '../schedule/scheduleLabels';
 
+export type ExampleTopic = 'time' | 'language' | 'place' | 'children';
+
 export interface AssistantScreenText {
   greeting: string;
+  examplesTitle: string;
+  examples: {topic: ExampleTopic; question: string}[];
   placeholder: string;
   sendLabel: string;
   useLocation: string;
@@ -15,6 +19,13 @@ export interface AssistantScreenText {
 export const ASSISTANT_SCREEN_TEXT: Record<LanguageCode, AssistantScreenText> = {
   en: {
     greeting: 'Hello! Ask about locales and worship service times. This works even offline.',
+    examplesTitle: 'Try asking',
+    examples: [
+      {topic: 'time', question: 'Any service on Thursday after 6 PM?'},
+      {topic: 'language', question: 'Is there an English service on Sunday?'},
+      {topic: 'place', question: 'Where can I worship in Tokyo?'},
+      {topic: 'children', question: 'When is the next children’s service?'},
+    ],
     placeholder: 'Ask a question…',
     sendLabel: 'Send',
     useLocation: 'Use my location',
@@ -26,6 +37,13 @@ export const ASSISTANT_SCREEN_TEXT: Record<LanguageCode, AssistantScreenText> = 
   },
   fil: {
     greeting: 'Kumusta! Magtanong tungkol sa mga lokal at oras ng pagsamba. Gumagana ito kahit offline.',
+    examplesTitle: 'Subukang itanong',
+    examples: [
+      {topic: 'time', question: 'May pagsamba ba sa Huwebes ng gabi?'},
+      {topic: 'language', question: 'Saan may English sa Linggo?'},
+      {topic: 'place', question: 'Saan puwedeng sumamba sa Tokyo?'},
+      {topic: 'children', question: 'Kailan ang susunod na PNK?'},
+    ],
     placeholder: 'Magtanong…',
     sendLabel: 'Ipadala',
     useLocation: 'Gamitin ang lokasyon ko',

@@ -6,7 +6,7 @@ import {ClusteredMap} from './ClusteredMap';
 export function NativeMapSurface(props: MapSurfaceProps) {
   return (
     <ViewportContainer overlayInsets={props.overlayInsets}>
-      {viewport => <ClusteredMap {...props} viewport={viewport} />}
+      {area => <ClusteredMap {...props} {...area} />}
     </ViewportContainer>
   );
 }

@@ -7,7 +7,7 @@ async function pressMarkerInCity(app: PreviewPage, city: string) {
   await app.page
     .getByTestId(/^map-pin-/)
     .last()
-    .press('Enter');
+    .dispatchEvent('click');
 }
 
 export const MAP_STATES: ScreenState[] = [
@@ -29,7 +29,7 @@ export const MAP_STATES: ScreenState[] = [
       app.page
         .getByTestId(/^map-pin-/)
         .first()
-        .press('Enter'),
+        .dispatchEvent('click'),
   },
   {name: 'map-shared-coordinate', expectedText: 'locales here', reachState: app => pressMarkerInCity(app, 'Winnipeg')},
   {

@@ -25,6 +25,14 @@ export const SAVED_STATES: ScreenState[] = [
     expectedText: 'No longer listed',
     reachState: openFilledList('Favorites', 'dataset=updated'),
   },
+  {
+    name: 'locale-unlisted',
+    expectedText: 'left the public directory',
+    async reachState(app) {
+      await openFilledList('Favorites', 'dataset=updated')(app);
+      await app.pressButton(/No longer listed$/);
+    },
+  },
   {name: 'visits', expectedText: 'January 2027', isMain: true, reachState: openFilledList('Visited')},
   {name: 'reminders-swiped', expectedText: 'Every week', reachState: revealDeleteButton},
   {

@@ -24,6 +24,10 @@ export async function doubleFontSizes(page: Page) {
     );
   const scaledSelector = ':not([role="tab"] *, [data-testid="map-surface"] *)';
   await page.addStyleTag({
-    content: [...createRules(scaledSelector, 2), ...createRules('[role="tab"] ', 1.15)].join('\n'),
+    content: [
+      ...createRules(scaledSelector, 2),
+      ...createRules('[role="tab"] ', 1.15),
+      'input, textarea {font-size: 32px !important}',
+    ].join('\n'),
   });
 }

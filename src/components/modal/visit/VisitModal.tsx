@@ -1,4 +1,5 @@
 import type {Locale} from '../../../domain/dataset/datasetSchema';
+import {useAnnouncement} from '../../../hooks/accessibility/useAnnouncement';
 import {Button, RowButton} from '../../common/Button';
 import {WrappingRow} from '../../common/flexLayouts';
 import {Notice} from '../../common/Notice';
@@ -9,17 +10,23 @@ import {useVisitForm} from './useVisitForm';
 import {VisitDateField} from './VisitDateField';
 import {VisitNoteField} from './VisitNoteField';
 
+const DISCARD_PROMPT = 'Discard your note?';
+const FUTURE_DATE_MESSAGE = 'A visit can’t be in the future. Choose today or an earlier date.';
+
 interface Props extends SheetProps {
   locale: Locale;
 }
 
 export function VisitModal({locale, isVisible, onClose}: Props) {
   const form = useVisitForm(locale, onClose);
+  useAnnouncement(DISCARD_PROMPT, form.status === 'confirmingDiscard');
+  useAnnouncement(SAVE_FAILED_MESSAGE, form.status === 'saveFailed');
+  useAnnouncement(FUTURE_DATE_MESSAGE, form.isFutureDate);
 
   const discardPrompt = (
     <>
-      <ThemedText variant="rowTitle" align="center" role="alert">
-        Discard your note?
+      <ThemedText variant="rowTitle" align="center">
+        {DISCARD_PROMPT}
       </ThemedText>
       <WrappingRow $gap={10} $rowGap={10}>
         <RowButton label="Discard" variant="danger" onPress={form.closeForm} />
@@ -44,9 +51,7 @@ export function VisitModal({locale, isVisible, onClose}: Props) {
     >
       <SheetBody $gap={12}>
         <VisitDateField date={form.date} dates={form.dates} onChange={date => form.updateDraft({date})} />
-        {form.isFutureDate && (
-          <Notice icon="calendar-alert" message="A visit can’t be in the future. Choose today or an earlier date." />
-        )}
+        {form.isFutureDate && <Notice icon="calendar-alert" message={FUTURE_DATE_MESSAGE} />}
         {form.isEditing && (
           <ThemedText variant="secondary" color="textSecondary">
             You already marked this date. Saving updates its note.

@@ -32,7 +32,12 @@ export function AssistantScreen() {
           />
         </ToggleFrame>
       </ScreenHeader>
-      <ExchangeList greeting={screenText.greeting} exchanges={exchanges} onUseLocation={answerWithPosition} />
+      <ExchangeList
+        screenText={screenText}
+        exchanges={exchanges}
+        onAsk={askQuestion}
+        onUseLocation={answerWithPosition}
+      />
       <ChipScroller key={suggestions.join()}>
         {suggestions.map(suggestion => (
           <Chip key={suggestion} label={suggestion} onPress={() => askQuestion(suggestion)} />

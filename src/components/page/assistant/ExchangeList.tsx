@@ -1,20 +1,23 @@
 import {useRef, type ComponentRef} from 'react';
 import {ScrollView, type LayoutChangeEvent} from 'react-native';
 import styled from 'styled-components/native';
+import type {AssistantScreenText} from '../../../domain/assistant/assistantScreenText';
 import {useReduceMotion} from '../../../hooks/accessibility/useReduceMotion';
 import {INSETS} from '../../../theme/metrics';
 import {ThemedText} from '../../common/ThemedText';
 import {QuestionBubble, ReplyBubble} from './bubbles';
+import {ExampleQuestions} from './ExampleQuestions';
 import {ReplyContent} from './ReplyContent';
 import type {Exchange} from './useConversation';
 
 interface Props {
-  greeting: string;
+  screenText: AssistantScreenText;
   exchanges: Exchange[];
+  onAsk: (question: string) => void;
   onUseLocation: (exchange: Exchange) => Promise<void>;
 }
 
-export function ExchangeList({greeting, exchanges, onUseLocation}: Props) {
+export function ExchangeList({screenText, exchanges, onAsk, onUseLocation}: Props) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const animated = !useReduceMotion();
 
@@ -27,8 +30,9 @@ export function ExchangeList({greeting, exchanges, onUseLocation}: Props) {
     <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
       <MessageGroup>
         <ReplyBubble>
-          <ThemedText>{greeting}</ThemedText>
+          <ThemedText>{screenText.greeting}</ThemedText>
         </ReplyBubble>
+        {exchanges.length === 0 && <ExampleQuestions screenText={screenText} onAsk={onAsk} />}
       </MessageGroup>
       {exchanges.map((exchange, index) => {
         const isLatest = index === exchanges.length - 1;

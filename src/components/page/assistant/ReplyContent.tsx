@@ -1,12 +1,11 @@
-import styled from 'styled-components/native';
 import type {ReplyCard} from '../../../domain/assistant/AssistantReply';
 import {useDirectory} from '../../../hooks/dataset/useDirectory';
-import {RADII} from '../../../theme/metrics';
 import {Column} from '../../common/flexLayouts';
 import {ThemedText} from '../../common/ThemedText';
 import {LocaleRow} from '../../section/LocaleRow';
 import {ReplyBubble} from './bubbles';
 import {LocationOffer} from './LocationOffer';
+import {RowCard} from './RowCard';
 import type {Exchange} from './useConversation';
 
 interface Props {
@@ -35,24 +34,8 @@ export function ReplyContent({exchange: {reply, languageCode}, isLatest, onUseLo
           ))}
         </ThemedText>
       </ReplyBubble>
-      {reply.cards.length > 0 && (
-        <CardFrame>
-          <CardRows>{reply.cards.map(renderCard)}</CardRows>
-        </CardFrame>
-      )}
+      {reply.cards.length > 0 && <RowCard>{reply.cards.map(renderCard)}</RowCard>}
       {reply.needsPosition && isLatest && <LocationOffer languageCode={languageCode} onUseLocation={onUseLocation} />}
     </Column>
   );
 }
-
-const CardFrame = styled.View`
-  overflow: hidden;
-  border: 1px solid ${({theme}) => theme.colors.surfaceBorder};
-  border-radius: ${RADII.card}px;
-  background-color: ${({theme}) => theme.colors.surface};
-`;
-
-/** Moves the last row's divider under the frame's border. */
-const CardRows = styled.View`
-  margin-bottom: -1px;
-`;

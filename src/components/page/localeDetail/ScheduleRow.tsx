@@ -69,5 +69,5 @@ const TimeColumn = styled.View`
 `;
 
 const DetailColumn = styled.View`
-  flex: 1 1 150px;
+  flex: 1 0 150px;
 `;

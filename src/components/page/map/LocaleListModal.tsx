@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {Locale} from '../../../domain/dataset/datasetSchema';
+import {FavoriteRemovalProvider} from '../../../provider/FavoriteRemovalProvider';
 import {BottomSheet, type SheetProps} from '../../modal/BottomSheet';
 import {LocaleRow} from '../../section/LocaleRow';
 
@@ -7,15 +7,16 @@ interface Props extends SheetProps {
   locales: Locale[];
 }
 
-/** Lists the locales that share one spot. It is hidden while one of them is open, which it would otherwise cover. */
-export function LocaleListModal({locales, isVisible, onClose}: Props) {
-  const isFocused = useIsFocused();
-
+/** Lists the locales that share one spot. */
+export function LocaleListModal({locales, ...sheetProps}: Props) {
   return (
-    <BottomSheet title={`${locales.length} locales here`} isVisible={isVisible && isFocused} onClose={onClose}>
-      {locales.map(locale => (
-        <LocaleRow key={locale.id} locale={locale} />
-      ))}
+    <BottomSheet title={`${locales.length} locales here`} {...sheetProps}>
+      {/* iOS can present the confirmation only from inside the modal that is already presented. */}
+      <FavoriteRemovalProvider>
+        {locales.map(locale => (
+          <LocaleRow key={locale.id} locale={locale} />
+        ))}
+      </FavoriteRemovalProvider>
     </BottomSheet>
   );
 }

@@ -37,11 +37,11 @@ export function SelectedLocaleCard({locale, onHeightChange}: Props) {
           <Summary aria-label={formatSummarySentence(summary)} testID={`locale-row-${locale.id}`} onPress={openLocale}>
             <ThemedText variant="figure">{locale.name}</ThemedText>
             <ThemedText variant="secondary" color="textSecondary">
-              {summary.area}
-              {summary.distance && ' · '}
               <ThemedText variant="secondary" weight="semiBold" color="accentText">
                 {summary.distance?.text}
               </ThemedText>
+              {summary.distance && ' · '}
+              {summary.area}
             </ThemedText>
             <NextServiceLine summary={summary} />
           </Summary>

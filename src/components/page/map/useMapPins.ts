@@ -1,4 +1,5 @@
 import {useEffect, useMemo, useState} from 'react';
+import {listPins} from '../../../domain/map/listPins';
 import {useDirectory} from '../../../hooks/dataset/useDirectory';
 
 export function useMapPins() {
@@ -11,10 +12,7 @@ export function useMapPins() {
     return () => cancelAnimationFrame(frameId);
   }, []);
 
-  const pins = useMemo(
-    () => Array.from({length: directory.summary.localeCount}, (_, localeIndex) => directory.getPosition(localeIndex)),
-    [directory],
-  );
+  const pins = useMemo(() => listPins(directory), [directory]);
 
   return {pins, isSurfaceReady, getPinLabel: (pinIndex: number) => directory.getLocale(pinIndex).name};
 }

@@ -42,6 +42,9 @@ export function NearestLocaleCard({locale, isNearPlace, ...summaryOptions}: Prop
             <ThemedText variant="figure" weight="semiBold" color="onHero">
               {locale.name}
             </ThemedText>
+            <ThemedText variant="secondary" color="onHeroSecondary">
+              {summary.area}
+            </ThemedText>
           </Column>
           <HeroService summary={summary} showsCountdown />
         </Body>
@@ -62,7 +65,7 @@ export function NearestLocaleCard({locale, isNearPlace, ...summaryOptions}: Prop
 
 const Body = styled(Touchable)`
   flex: 1;
-  gap: 14px;
+  gap: 8px;
   padding: 18px 8px 18px ${INSETS.text}px;
 `;
 

@@ -1,3 +1,5 @@
+import {useEffect} from 'react';
+import Toast from 'react-native-toast-message';
 import {findNextService} from '../../../domain/schedule/findNextService';
 import {useDirectory} from '../../../hooks/dataset/useDirectory';
 import {useTimeContext} from '../../../hooks/dataset/useTimeContext';
@@ -13,6 +15,9 @@ export function ReminderEditorScreen({route: {params}, navigation}: StackScreenP
   const {nowMs, timezoneRules} = useTimeContext();
   const locale = directory.findLocaleById(params.localeId);
   const defaultSchedule = locale && (findNextService(locale, nowMs, timezoneRules)?.schedule ?? locale.schedules[0]);
+
+  // A toast from the previous screen would cover the Save button.
+  useEffect(() => Toast.hide(), []);
 
   // A save can finish after the user has already left this screen.
   const closeEditor = () => navigation.isFocused() && navigation.goBack();

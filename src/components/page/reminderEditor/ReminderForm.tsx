@@ -59,7 +59,7 @@ export function ReminderForm(props: ReminderFormOptions) {
           ))}
         </View>
       </ScrollView>
-      <ScreenFooter>
+      <ScreenFooter hasDivider>
         <Button label="Save reminder" isBusy={form.isSaving} onPress={form.submitForm} />
         {form.deleteEditedReminder && !form.isSaving && (
           <Button label="Delete" variant="danger" onPress={form.deleteEditedReminder} />

@@ -30,8 +30,8 @@ export function RecordRow({reference, leading, leadingLabel, subtitle, note, war
   const warningLabel = locale ? warning : 'No longer listed';
 
   return (
-    <ListRow>
-      <TouchableRowBody
+    <WrappingListRow>
+      <Body
         $hasAccessory={accessory !== undefined}
         aria-label={joinDefined([name, leadingLabel, subtitle, note, warningLabel], ', ')}
         testID={`locale-row-${reference.localeId}`}
@@ -46,12 +46,22 @@ export function RecordRow({reference, leading, leadingLabel, subtitle, note, war
             </TagLine>
           )}
         </RowText>
-      </TouchableRowBody>
+      </Body>
       {accessory !== undefined && <RowAccessory>{accessory}</RowAccessory>}
-    </ListRow>
+    </WrappingListRow>
   );
 }
 
+/** With large text, a wide accessory moves under the body instead of squeezing it. */
+const WrappingListRow = styled(ListRow)`
+  flex-wrap: wrap;
+  justify-content: flex-end;
+`;
+
+const Body = styled(TouchableRowBody)`
+  flex: 1 0 72%;
+`;
+
 const TagLine = styled(Row)`
-  margin-top: 3px;
+  margin-top: 2px;
 `;

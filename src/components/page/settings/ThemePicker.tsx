@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import type {ThemePreference} from '../../../domain/settings/settingsSchema';
 import {useSetting} from '../../../hooks/settings/useSetting';
 import {INSETS, RADII} from '../../../theme/metrics';
-import {Row, WrappingRow} from '../../common/flexLayouts';
+import {Row} from '../../common/flexLayouts';
 import {Icon} from '../../common/Icon';
 import type {Option} from '../../common/SegmentedControl';
 import {ThemedText} from '../../common/ThemedText';
@@ -30,13 +30,15 @@ export function ThemePicker() {
       >
         <PreviewFrame $isSelected={isSelected}>
           <ThemePreview preference={value} />
+          {isSelected && (
+            <CheckBadge>
+              <Icon name="check-bold" color="onAccent" size={14} />
+            </CheckBadge>
+          )}
         </PreviewFrame>
-        <Caption $gap={4}>
-          {isSelected && <Icon name="check-circle" size={16} />}
-          <ThemedText variant="label" color={isSelected ? 'accentText' : 'textSecondary'}>
-            {label}
-          </ThemedText>
-        </Caption>
+        <ThemedText variant="label" color={isSelected ? 'accentText' : 'textSecondary'} align="center">
+          {label}
+        </ThemedText>
       </Target>
     );
   };
@@ -55,6 +57,8 @@ const Container = styled(Row)`
 
 const Target = styled(Touchable)`
   flex: 1;
+  gap: 6px;
+  padding-bottom: 6px;
   border-radius: ${RADII.field}px;
 `;
 
@@ -65,7 +69,11 @@ const PreviewFrame = styled.View<{$isSelected: boolean}>`
   border-radius: ${RADII.field}px;
 `;
 
-const Caption = styled(WrappingRow)`
-  justify-content: center;
-  padding: 6px 0;
+const CheckBadge = styled.View`
+  position: absolute;
+  right: 6px;
+  bottom: 6px;
+  padding: 4px;
+  border-radius: ${RADII.button}px;
+  background-color: ${({theme}) => theme.colors.accent};
 `;
