@@ -1,18 +1,14 @@
 import {GridLayer, type Coords, type DoneCallback} from 'leaflet';
-import type {Position} from '../../src/domain/geo/Position';
-import {projectPosition, type Point} from '../../src/domain/map/mercator';
 import {drawTile, TILE_SIZE} from './drawTile';
 import {loadWorldShapes} from './loadWorldShapes';
 import type {MapColors} from './mapColors';
 
 /** Draws its tiles in the browser, so the preview needs no tile service. */
 export class BaseLayer extends GridLayer {
-  private readonly pinPoints: Point[];
   private readonly colors: MapColors;
 
-  constructor(pins: readonly Position[], colors: MapColors) {
+  constructor(colors: MapColors) {
     super({tileSize: TILE_SIZE, updateWhenIdle: false});
-    this.pinPoints = pins.map(pin => projectPosition(pin, 0));
     this.colors = colors;
   }
 
@@ -28,7 +24,7 @@ export class BaseLayer extends GridLayer {
 
     context.scale(pixelRatio, pixelRatio);
     void loadWorldShapes(tile.z).then(shapes => {
-      drawTile(context, tile, {...shapes, pinPoints: this.pinPoints, colors: this.colors});
+      drawTile(context, tile, {...shapes, colors: this.colors});
       onDone(undefined, canvas);
     });
     return canvas;

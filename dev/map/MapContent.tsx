@@ -33,9 +33,9 @@ export function MapContent(props: Props) {
   const markers = listVisibleMarkers(clusterIndex, view, props);
 
   useEffect(() => {
-    const layer = new BaseLayer(pins, MAP_COLORS[colorScheme]).addTo(map);
+    const layer = new BaseLayer(MAP_COLORS[colorScheme]).addTo(map);
     return () => void layer.remove();
-  }, [map, pins, colorScheme]);
+  }, [map, colorScheme]);
 
   useEffect(() => {
     function handleClick({originalEvent}: LeafletMouseEvent) {

@@ -68,6 +68,7 @@ test('scrolls the assistant to the start of a new reply', async ({app, page}) =>
 
 test('keeps the selected pin above the map card', async ({app, page}) => {
   await app.installApp();
+  await app.pressButton('Locate me');
   const pin = page.getByTestId('map-surface').getByRole('button', {name: 'Sampaguita Park'});
 
   await pin.click();

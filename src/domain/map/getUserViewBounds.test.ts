@@ -11,12 +11,12 @@ describe('getUserViewBounds', () => {
   it('reaches the third nearest locale', async () => {
     const directory = await createDirectoryAt([1, 5, 111.195, 500]);
 
-    expect(getUserViewBounds(directory, POSITION).north).toBeCloseTo(1);
+    expect(getUserViewBounds(directory, POSITION, 1.3).north).toBeCloseTo(1);
   });
 
-  it('keeps a radius of 1.3 km where locales are dense', async () => {
+  it('keeps minRadiusKm where locales are dense', async () => {
     const directory = await createDirectoryAt([0, 0.1, 0.2]);
 
-    expect(getUserViewBounds(directory, POSITION).north).toBeCloseTo(0.0117, 4);
+    expect(getUserViewBounds(directory, POSITION, 1.3).north).toBeCloseTo(0.0117, 4);
   });
 });

@@ -5,12 +5,10 @@ import type {Bounds, Position} from '../geo/Position';
 import {getBoundsAround} from './getBoundsAround';
 
 const VISIBLE_LOCALE_COUNT = 3;
-/** Close enough for pins to be drawn singly. */
-const MIN_RADIUS_KM = 1.3;
 
-/** Returns bounds centered on position that include its nearest locales, however dense the area is. */
-export function getUserViewBounds(directory: LocaleDirectory, position: Position): Bounds {
+/** Returns bounds centered on position that include its nearest locales, however sparse the area is. */
+export function getUserViewBounds(directory: LocaleDirectory, position: Position, minRadiusKm: number): Bounds {
   const localeIndexes = around(directory.getSpatialIndex(), position.lon, position.lat, VISIBLE_LOCALE_COUNT);
   const distancesKm = localeIndexes.map(localeIndex => getDistanceKm(position, directory.getPosition(localeIndex)));
-  return getBoundsAround(position, Math.max(MIN_RADIUS_KM, ...distancesKm));
+  return getBoundsAround(position, Math.max(minRadiusKm, ...distancesKm));
 }

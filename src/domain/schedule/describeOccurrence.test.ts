@@ -46,7 +46,7 @@ describe('describeOccurrence', () => {
   it.each([
     ['2027-01-10T09:59:30+08:00', 'in 1 min'],
     ['2027-01-10T07:30+08:00', 'in 2 h 30 min'],
-    ['2027-01-09T09:00+08:00', 'in 25 h'],
+    ['2027-01-09T08:40+08:00', 'in 25 h'],
     ['2027-01-07T23:00+08:00', 'in 3 days'],
   ])('at %s counts down "%s"', (now, expectedCountdown) => {
     expect(describeStart('2027-01-10T10:00+08:00', now).countdown).toBe(expectedCountdown);

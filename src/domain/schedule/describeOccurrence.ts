@@ -1,7 +1,7 @@
 import {formatClockTime} from '../time/formatTime';
 import {getDayOfWeek, type LocalTime} from '../time/localTime';
 import type {TimeContext} from '../time/TimeContext';
-import {DAYS_PER_WEEK, MINUTES_PER_HOUR, MS_PER_MINUTE} from '../time/timeUnits';
+import {DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE} from '../time/timeUnits';
 import {getLocalTime} from '../time/timezoneRules';
 import {
   formatMonthAndDay,
@@ -61,7 +61,8 @@ function formatCountdown(remainingMs: number, daysAhead: number, labels: Schedul
     return labels.formatDayCountdown(daysAhead);
   }
   const minuteCount = Math.ceil(remainingMs / MS_PER_MINUTE);
-  return labels.formatHourCountdown(Math.floor(minuteCount / MINUTES_PER_HOUR), minuteCount % MINUTES_PER_HOUR);
+  const hourCount = Math.floor(minuteCount / MINUTES_PER_HOUR);
+  return labels.formatHourCountdown(hourCount, minuteCount < MINUTES_PER_DAY ? minuteCount % MINUTES_PER_HOUR : 0);
 }
 
 /** Words an instant that is later than context.nowMs. */

@@ -13,14 +13,7 @@ async function pressMarkerInCity(app: PreviewPage, city: string) {
 export const MAP_STATES: ScreenState[] = [
   {name: 'map', expectedText: 'Search locale'},
   {name: 'map-world', expectedText: 'Search locale', query: 'location=denied'},
-  {
-    name: 'map-region',
-    expectedText: 'Search locale',
-    async reachState(app) {
-      await app.enterSearch('metro manila');
-      await app.pressButton(/^Metro Manila, Region/);
-    },
-  },
+  {name: 'map-located', expectedText: 'Sampaguita Park', reachState: app => app.pressButton('Locate me')},
   {
     name: 'map-card',
     expectedText: 'Details',

@@ -8,6 +8,10 @@ import {useAppDispatch, useAppSelector} from '../../../hooks/redux/reduxHooks';
 import {selectCurrentPosition} from '../../../provider/redux/slices/locationSlice';
 import {locateDevice} from '../../../provider/redux/thunks/locationThunks';
 
+const OPENING_RADIUS_KM = 25;
+/** Close enough for pins to be drawn singly. */
+const LOCATE_RADIUS_KM = 1.3;
+
 interface CameraTarget {
   /** The value of the place parameter when this target was set. */
   place: Place | undefined;
@@ -30,17 +34,17 @@ export function useMapCamera(pins: readonly Position[], place: Place | undefined
     setTarget({place, bounds: place?.bounds});
     setHasTappedLocate(false);
   } else if (userPosition && !target.bounds) {
-    setTarget({place, bounds: getUserViewBounds(directory, userPosition)});
+    setTarget({place, bounds: getUserViewBounds(directory, userPosition, OPENING_RADIUS_KM)});
   }
 
   const centerOnUser = async () => {
     setHasTappedLocate(true);
     if (userPosition) {
-      setTarget({place, bounds: getUserViewBounds(directory, userPosition)});
+      setTarget({place, bounds: getUserViewBounds(directory, userPosition, LOCATE_RADIUS_KM)});
     }
     const position = await dispatch(locateDevice());
     if (position) {
-      const bounds = getUserViewBounds(directory, position);
+      const bounds = getUserViewBounds(directory, position, LOCATE_RADIUS_KM);
       // A place that was chosen during the wait keeps the camera.
       setTarget(currentTarget => (currentTarget.place === place ? {place, bounds} : currentTarget));
     }
