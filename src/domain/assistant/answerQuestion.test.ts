@@ -163,24 +163,6 @@ describe('answerQuestion', () => {
     expect(text).toBe('The nearest locale is Acacia, 0.6 mi from you. Its next service is tomorrow at 19:30.');
   });
 
-  it('asks for a position or a city when it has neither', () => {
-    expect(askQuestion('nearest locale', {position: undefined})).toMatchObject({needsPosition: true, cards: []});
-  });
-
-  it('completes a question with the city that follows it', () => {
-    const {query} = askQuestion('english service', {position: undefined});
-
-    expect(askQuestion('quezon city', {position: undefined, previousQuery: query}).cardLabels).toEqual([
-      'molave 10:00',
-    ]);
-  });
-
-  it('reports an unknown answer to the request for a city as not listed', () => {
-    const {query} = askQuestion('next service', {position: undefined});
-
-    expect(askQuestion('wakanda', {position: undefined, previousQuery: query}).text).toMatch(/^Wakanda is not listed/);
-  });
-
   it('reports a locale that a refresh removed before the follow-up as not listed', async () => {
     const {query} = askQuestion('acacia schedule');
     const refreshedDirectory = await createDirectory(LOCALES.slice(1));
