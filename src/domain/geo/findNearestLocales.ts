@@ -1,8 +1,8 @@
-import {around} from 'geokdbush';
 import type {Locale} from '../dataset/datasetSchema';
 import type {LocaleDirectory} from '../dataset/LocaleDirectory';
-import {createLocalePredicate, type LocalePredicate} from '../schedule/scheduleIndex';
+import {findMatchingIndexes} from '../schedule/scheduleIndex';
 import {hasConstraints, type ServiceFilter} from '../schedule/serviceFilter';
+import {findNearestIndexes} from './findNearestIndexes';
 import {getDistanceKm} from './getDistanceKm';
 import type {Position} from './Position';
 
@@ -11,8 +11,8 @@ export interface NearestQuery {
   filter: ServiceFilter;
   nowMs: number;
   maxResultCount: number;
-  /** Restricts the candidates, for example to the locales of one country. */
-  isCandidate?: LocalePredicate;
+  /** Restricts the search, for example to the locales of one country. */
+  localeIndexes?: readonly number[];
 }
 
 export interface LocaleMatch {
@@ -21,24 +21,18 @@ export interface LocaleMatch {
   distanceKm: number;
 }
 
-const acceptAnyLocale: LocalePredicate = () => true;
+/** Returns undefined when every locale is a candidate. */
+function findCandidates(directory: LocaleDirectory, {filter, nowMs, localeIndexes}: NearestQuery) {
+  if (!hasConstraints(filter)) {
+    return localeIndexes && new Set(localeIndexes);
+  }
+  const matchingIndexes = findMatchingIndexes(directory, filter, nowMs);
+  return localeIndexes ? new Set(localeIndexes.filter(index => matchingIndexes.has(index))) : matchingIndexes;
+}
 
 /** Returns the locales that have a service matching query.filter, nearest first, at any distance. */
 export function findNearestLocales(directory: LocaleDirectory, query: NearestQuery): LocaleMatch[] {
-  const {origin, filter, nowMs, maxResultCount, isCandidate = acceptAnyLocale} = query;
-  const hasMatchingService = hasConstraints(filter) ? createLocalePredicate(directory, filter, nowMs) : acceptAnyLocale;
-
-  const localeIndexes = around(
-    directory.getSpatialIndex(),
-    origin.lon,
-    origin.lat,
-    maxResultCount,
-    Infinity,
-    localeIndex => hasMatchingService(localeIndex) && isCandidate(localeIndex),
-  );
-
-  return localeIndexes.map(localeIndex => {
-    const locale = directory.getLocale(localeIndex);
-    return {locale, distanceKm: getDistanceKm(origin, locale)};
-  });
+  return findNearestIndexes(directory, query.origin, query.maxResultCount, findCandidates(directory, query))
+    .map(localeIndex => directory.getLocale(localeIndex))
+    .map(locale => ({locale, distanceKm: getDistanceKm(query.origin, locale)}));
 }

@@ -1,15 +1,11 @@
+import {formatNumber} from '../text/formatNumber';
+
 const KM_PER_MILE = 1.609344;
-const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+(?!\d))/g;
 
 export interface DistanceText {
   /** For example "11,142.6". */
   value: string;
   unit: 'km' | 'mi';
-}
-
-/** Formats value with thousands separators. Avoids Intl.NumberFormat, which is slow to construct on Hermes. */
-export function formatNumber(value: number, fractionDigitCount: 0 | 1 = 0): string {
-  return value.toFixed(fractionDigitCount).replace(THOUSANDS_BOUNDARY, ',');
 }
 
 export function formatDistanceParts(distanceKm: number, usesMetricSystem: boolean): DistanceText {

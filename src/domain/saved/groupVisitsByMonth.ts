@@ -1,4 +1,4 @@
-import {groupItems} from '../search/groupItems';
+import {groupItems} from '../collection/groupItems';
 import {formatCalendarDate} from '../time/formatTime';
 import type {Visit} from './savedRecords';
 

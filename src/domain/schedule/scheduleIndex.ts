@@ -1,5 +1,5 @@
 import type {Locale, ServiceSchedule} from '../dataset/datasetSchema';
-import {forEachInBatches} from '../dataset/forEachInBatches';
+import {forEachInBatches} from '../collection/forEachInBatches';
 import type {LocaleDirectory} from '../dataset/LocaleDirectory';
 import {createSchedulePredicate} from './findNextService';
 import type {ServiceFilter} from './serviceFilter';
@@ -16,8 +16,6 @@ interface ScheduleGroup {
  * Most locales share their service times, so a filter is evaluated once per group and loads no locale record.
  */
 export type ScheduleIndex = {timezone: string; groups: ScheduleGroup[]}[];
-
-export type LocalePredicate = (localeIndex: number) => boolean;
 
 /** Returns a key over the fields that a ServiceFilter can test. */
 function getGroupKey({dayOfWeek, startTime, language, secondLanguage = '', audience}: ServiceSchedule): string {
@@ -42,21 +40,12 @@ export async function buildScheduleIndex(locales: readonly Locale[]): Promise<Sc
   return [...groupsByTimezone].map(([timezone, groups]) => ({timezone, groups: [...groups.values()]}));
 }
 
-/** Returns a predicate that tests whether a locale has an upcoming service that matches filter. */
-export function createLocalePredicate(
-  directory: LocaleDirectory,
-  filter: ServiceFilter,
-  nowMs: number,
-): LocalePredicate {
-  const matchFlags = new Uint8Array(directory.summary.localeCount);
-
-  for (const {timezone, groups} of directory.getScheduleIndex()) {
+/** Returns the indexes of the locales that have an upcoming service that matches filter. */
+export function findMatchingIndexes(directory: LocaleDirectory, filter: ServiceFilter, nowMs: number): Set<number> {
+  const indexLists = directory.getScheduleIndex().flatMap(({timezone, groups}) => {
     const isMatch = createSchedulePredicate(filter, timezone, nowMs, directory.timezoneRules);
-    for (const group of groups.filter(({schedule}) => isMatch(schedule))) {
-      for (const localeIndex of group.localeIndexes) {
-        matchFlags[localeIndex] = 1;
-      }
-    }
-  }
-  return localeIndex => matchFlags[localeIndex] === 1;
+    return groups.filter(group => isMatch(group.schedule)).map(group => group.localeIndexes);
+  });
+  // concat copies whole arrays, where flat visits each element.
+  return new Set(new Array<number>().concat(...indexLists));
 }

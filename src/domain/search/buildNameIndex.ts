@@ -1,5 +1,5 @@
-import {forEachInBatches, yieldToEventLoop} from '../dataset/forEachInBatches';
-import {groupItems} from './groupItems';
+import {forEachInBatches, yieldToEventLoop} from '../collection/forEachInBatches';
+import {groupItems} from '../collection/groupItems';
 import {listSpellingKeys, removeDesignators, removeQualifier} from './searchKeys';
 import {tokenizeText, type Token} from './tokenizeText';
 

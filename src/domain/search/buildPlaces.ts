@@ -1,6 +1,6 @@
 import type {Dataset, Locale} from '../dataset/datasetSchema';
-import {forEachInBatches, yieldToEventLoop} from '../dataset/forEachInBatches';
-import {findLargestGroup, groupItems, type Group} from './groupItems';
+import {forEachInBatches, yieldToEventLoop} from '../collection/forEachInBatches';
+import {findLargestGroup, groupItems, type Group} from '../collection/groupItems';
 import {groupLocalesByCity, type PlaceMember} from './groupLocalesByCity';
 import type {Place, PlaceKind} from './Place';
 import {listPlaceAliases} from './placeAliases';
@@ -10,8 +10,6 @@ import {getBaseKey} from './searchKeys';
 const MEMBER_BATCH_SIZE = 300;
 const PLACE_BATCH_SIZES = {country: 10, region: 10, city: 200};
 const MIN_RADIUS_KM = {region: 150, city: 30};
-/** Matches a city field that holds service times, a mistake that occurs in the directory. */
-const CLOCK_TIME_PATTERN = /\d ?[ap]m\b/i;
 
 export interface PlaceEntry {
   place: Place;
@@ -23,7 +21,7 @@ export interface PlaceEntry {
 function createMember(locale: Locale, localeIndex: number): PlaceMember {
   const regionId = `${locale.country}/${getBaseKey(locale.region ?? '')}`;
   const parentAliases = [...listPlaceAliases(locale.country), ...listPlaceAliases(regionId)];
-  const hasCity = !parentAliases.includes(locale.city) && !CLOCK_TIME_PATTERN.test(locale.city);
+  const hasCity = !parentAliases.includes(locale.city);
   return {locale, localeIndex, regionId, cityKey: hasCity ? getBaseKey(locale.city) : ''};
 }
 

@@ -1,7 +1,7 @@
 import type {Locale} from '../dataset/datasetSchema';
-import {forEachInBatches} from '../dataset/forEachInBatches';
+import {forEachInBatches} from '../collection/forEachInBatches';
 import {getDistanceKm} from '../geo/getDistanceKm';
-import {groupItems, type Group} from './groupItems';
+import {groupItems, type Group} from '../collection/groupItems';
 import {isWithinEditDistance} from './isWithinEditDistance';
 
 const BATCH_SIZE = 10;

@@ -2,7 +2,7 @@ import type {LocaleDirectory} from '../dataset/LocaleDirectory';
 import {getDistanceKm} from '../geo/getDistanceKm';
 import type {Position} from '../geo/Position';
 import type {Place} from './Place';
-import {sortByNumber} from './sortByNumber';
+import {sortByNumber} from '../collection/sortByNumber';
 
 const NEARBY_CITY_COUNT = 3;
 const NEARBY_CITY_RADIUS_KM = 150;

@@ -1,6 +1,6 @@
 import {getDistanceKm} from '../geo/getDistanceKm';
 import type {Bounds, Position} from '../geo/Position';
-import {findLargestGroup} from './groupItems';
+import {findLargestGroup} from '../collection/groupItems';
 
 const GRID_CELL_DEGREES = 0.5;
 const GRID_COLUMN_COUNT = 360 / GRID_CELL_DEGREES;

@@ -1,16 +1,16 @@
-import {around} from 'geokdbush';
 import type {Locale} from '../dataset/datasetSchema';
 import type {LocaleDirectory} from '../dataset/LocaleDirectory';
+import {findNearestIndexes} from '../geo/findNearestIndexes';
 import {getDistanceKm} from '../geo/getDistanceKm';
 import type {Position} from '../geo/Position';
 import {getIndexedPlace, type SearchIndex} from './buildSearchIndex';
 import {MATCH_TIER} from './matchNames';
 import type {Place} from './Place';
 import {scoreRecords} from './scoreRecords';
-import {sortByNumber} from './sortByNumber';
+import {sortByNumber} from '../collection/sortByNumber';
 import {tokenizeText} from './tokenizeText';
 
-const MAX_PLACE_COUNT = 8;
+const MAX_PLACE_COUNT = 5;
 const MAX_LOCALE_COUNT = 50;
 /** No name, city, region and country have more words together. */
 const MAX_QUERY_WORD_COUNT = 16;
@@ -46,15 +46,6 @@ function orderPlaces(index: SearchIndex, recordIndexes: number[], origin: Positi
   return sortByNumber(places, place => (origin ? getDistanceKm(origin, place.center) : -place.localeCount));
 }
 
-function orderLocales(directory: LocaleDirectory, localeIndexes: number[], origin: Position, count: number): number[] {
-  if (localeIndexes.length <= MAX_LOCALE_COUNT) {
-    return sortByNumber(localeIndexes, localeIndex => getDistanceKm(origin, directory.getPosition(localeIndex)));
-  }
-  // The spatial index finds the nearest of thousands of ties without measuring each.
-  const candidates = new Set(localeIndexes);
-  return around(directory.getSpatialIndex(), origin.lon, origin.lat, count, Infinity, index => candidates.has(index));
-}
-
 /** Ranks exact, prefix, word and then one-typo matches; names before cities; ties by distance from origin. */
 export function searchDirectory(
   directory: LocaleDirectory,
@@ -83,7 +74,7 @@ export function searchDirectory(
   const hasNameMatch = Math.min(...localeGroups.keys(), ...placeGroups.keys()) <= MATCH_TIER.prefix;
   const listedPlaceGroups = new Map([...placeGroups].filter(([score]) => !hasNameMatch || score < MATCH_TIER.typo));
   const localeIndexes = selectBest(localeGroups, MAX_LOCALE_COUNT, (ties, count) =>
-    origin ? orderLocales(directory, ties, origin, count) : ties,
+    origin ? findNearestIndexes(directory, origin, count, new Set(ties)) : ties,
   );
   return {
     places: selectBest(listedPlaceGroups, MAX_PLACE_COUNT, ties => orderPlaces(index, ties, origin)),

@@ -1,4 +1,4 @@
-import {formatNumber} from '../geo/formatDistance';
+import {formatNumber} from './formatNumber';
 
 /** Returns for example "1 locale" or "8,677 locales". noun must have a regular English plural. */
 export function formatCount(count: number, noun: string): string {

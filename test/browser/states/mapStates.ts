@@ -18,11 +18,11 @@ export const MAP_STATES: ScreenState[] = [
     name: 'map-card',
     expectedText: 'Details',
     isMain: true,
-    reachState: app =>
-      app.page
-        .getByTestId(/^map-pin-/)
-        .first()
-        .dispatchEvent('click'),
+    async reachState(app) {
+      await app.enterSearch('metro manila');
+      await app.pressButton(/^Metro Manila, Region/);
+      await app.pressButton(/^Parañaque/);
+    },
   },
   {name: 'map-shared-coordinate', expectedText: 'locales here', reachState: app => pressMarkerInCity(app, 'Winnipeg')},
   {

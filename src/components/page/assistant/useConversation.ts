@@ -1,9 +1,10 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {answerQuestion} from '../../../domain/assistant/answerQuestion';
 import type {AssistantQuery} from '../../../domain/assistant/AssistantQuery';
 import type {AssistantReply} from '../../../domain/assistant/AssistantReply';
 import {ASSISTANT_SCREEN_TEXT} from '../../../domain/assistant/assistantScreenText';
+import {preloadAssistant} from '../../../domain/assistant/preloadAssistant';
 import type {Position} from '../../../domain/geo/Position';
 import type {LanguageCode} from '../../../domain/schedule/scheduleLabels';
 import {useDirectory} from '../../../hooks/dataset/useDirectory';
@@ -29,6 +30,8 @@ export function useConversation(languageCode: LanguageCode) {
   const usesMetricSystem = useAppSelector(state => state.device.usesMetricSystem);
   const [exchanges, setExchanges] = useState<Exchange[]>([]);
   const lastExchange = exchanges.at(-1);
+
+  useEffect(() => preloadAssistant(directory), [directory]);
 
   const answerAndAnnounce = (question: string, previousQuery?: AssistantQuery, position?: Position): Exchange => {
     const context = {directory, timeContext, position, usesMetricSystem, languageCode, previousQuery};

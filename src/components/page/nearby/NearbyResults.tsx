@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {findNearbyLocales} from '../../../domain/geo/findNearbyLocales';
 import {useDirectory} from '../../../hooks/dataset/useDirectory';
 import {useAppSelector} from '../../../hooks/redux/reduxHooks';
@@ -29,6 +29,10 @@ export function NearbyResults({origin, selection, onSelectionChange}: Props) {
     () => findNearbyLocales(directory, {origin: center, filter, nowMs}),
     [directory, center, filter, nowMs],
   );
+
+  // Loaded after the first rows, so that the first filter change does not wait for it.
+  useEffect(() => void directory.getScheduleIndex(), [directory]);
+
   // A new key returns the list to its top.
   const listKey = [origin.kind === 'place' && origin.place.id, selection.language, selection.period].join();
 

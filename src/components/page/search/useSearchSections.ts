@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {Locale} from '../../../domain/dataset/datasetSchema';
 import type {LocaleDirectory} from '../../../domain/dataset/LocaleDirectory';
-import {formatNumber} from '../../../domain/geo/formatDistance';
+import {formatNumber} from '../../../domain/text/formatNumber';
 import type {Position} from '../../../domain/geo/Position';
 import {listSuggestedPlaces} from '../../../domain/search/listSuggestedPlaces';
 import type {Place} from '../../../domain/search/Place';

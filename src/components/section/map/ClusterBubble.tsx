@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import {formatNumber} from '../../../domain/geo/formatDistance';
+import {formatNumber} from '../../../domain/text/formatNumber';
 import {FONT_FAMILIES, TEXT_VARIANTS} from '../../../theme/typography';
 import {getClusterMetrics} from './markerMetrics';
 

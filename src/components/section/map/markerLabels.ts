@@ -1,4 +1,4 @@
-import {formatNumber} from '../../../domain/geo/formatDistance';
+import {formatNumber} from '../../../domain/text/formatNumber';
 
 export const USER_POSITION_LABEL = 'Your location';
 

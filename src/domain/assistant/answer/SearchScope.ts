@@ -5,7 +5,7 @@ import {getDistanceKm} from '../../geo/getDistanceKm';
 import type {Position} from '../../geo/Position';
 import type {ServiceFilter} from '../../schedule/serviceFilter';
 import type {IndexedPlace} from '../../search/buildSearchIndex';
-import {sortByNumber} from '../../search/sortByNumber';
+import {sortByNumber} from '../../collection/sortByNumber';
 import type {AssistantContext} from '../AssistantContext';
 import type {ScopeText} from '../messages/AssistantMessages';
 
@@ -41,15 +41,8 @@ export function createRadiusScope(
 /** Orders the locales of a place from the device when it is in or beside the place, and else from its center. */
 export function createPlaceScope({place, localeIndexes}: IndexedPlace, context: AssistantContext): SearchScope {
   const {directory, position, timeContext} = context;
-  const members = new Set(localeIndexes);
   const findMembers = (origin: Position, filter: ServiceFilter, maxResultCount: number) =>
-    findNearestLocales(directory, {
-      origin,
-      filter,
-      maxResultCount,
-      nowMs: timeContext.nowMs,
-      isCandidate: localeIndex => members.has(localeIndex),
-    });
+    findNearestLocales(directory, {origin, filter, maxResultCount, nowMs: timeContext.nowMs, localeIndexes});
   const isDeviceNearby =
     position && findMembers(position, {}, 1).some(({distanceKm}) => distanceKm <= NEARBY_RADIUS_KM);
   const origin = isDeviceNearby ? position : place.center;

@@ -1,6 +1,6 @@
 import type {Position} from '../../geo/Position';
 import {findPlaceById} from '../../search/buildSearchIndex';
-import {sortByNumber} from '../../search/sortByNumber';
+import {sortByNumber} from '../../collection/sortByNumber';
 import type {AssistantContext} from '../AssistantContext';
 import type {AssistantQuery} from '../AssistantQuery';
 import {joinSegments} from '../messages/createSegments';

@@ -1,8 +1,8 @@
 import type {Locale} from '../../dataset/datasetSchema';
 import {createSchedulePredicate, findNextService, type ServiceOccurrence} from '../../schedule/findNextService';
 import type {ServiceFilter} from '../../schedule/serviceFilter';
-import {groupItems} from '../../search/groupItems';
-import {sortByNumber} from '../../search/sortByNumber';
+import {groupItems} from '../../collection/groupItems';
+import {sortByNumber} from '../../collection/sortByNumber';
 import {parseMinuteOfDay} from '../../time/localTime';
 import type {TimeContext} from '../../time/TimeContext';
 import {isTimeOrder, type Intent, type ServiceConstraints} from '../AssistantQuery';

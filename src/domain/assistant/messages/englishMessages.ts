@@ -1,4 +1,4 @@
-import {formatNumber} from '../../geo/formatDistance';
+import {formatNumber} from '../../text/formatNumber';
 import type {OccurrenceText} from '../../schedule/describeOccurrence';
 import {SCHEDULE_LABELS} from '../../schedule/scheduleLabels';
 import {capitalizeText} from '../capitalizeText';

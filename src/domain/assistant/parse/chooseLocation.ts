@@ -5,7 +5,7 @@ import {getDistanceKm} from '../../geo/getDistanceKm';
 import type {Position} from '../../geo/Position';
 import type {IndexedPlace} from '../../search/buildSearchIndex';
 import {joinTerms} from '../../search/searchKeys';
-import {sortByNumber} from '../../search/sortByNumber';
+import {sortByNumber} from '../../collection/sortByNumber';
 import {tokenizeText} from '../../search/tokenizeText';
 import type {AssistantContext} from '../AssistantContext';
 import type {QueryLocation} from '../AssistantQuery';

@@ -1,6 +1,6 @@
 import type {NameIndex} from '../../search/buildNameIndex';
 import {findEqualKeys, listCorrections} from '../../search/findKeys';
-import {groupItems} from '../../search/groupItems';
+import {groupItems} from '../../collection/groupItems';
 import {isWithinEditDistance} from '../../search/isWithinEditDistance';
 import {getWorldPlaceNames} from '../../search/worldPlaceNames';
 import {getVocabulary} from '../vocabulary/getVocabulary';

@@ -1,3 +1,4 @@
+import {SELECTING_ARTICLES} from '../vocabulary/contextWords';
 import {hasType, isType, type Phrase} from './Phrase';
 
 /** A follow-up is a fragment, refers back, or is marked as one without being a complete question. */
@@ -11,6 +12,7 @@ export function isFollowUp(phrases: readonly Phrase[]): boolean {
   if (refersBack || isType(firstPhrase, 'followUp')) {
     return true;
   }
-  const isMarked = hasType(phrases, 'followUp') || isType(firstPhrase, 'conjunction');
+  const isSelection = SELECTING_ARTICLES.includes(phrases[0]?.text ?? '');
+  const isMarked = isSelection || hasType(phrases, 'followUp') || isType(firstPhrase, 'conjunction');
   return isMarked && !hasType(phrases, 'nearest', 'here');
 }

@@ -17,6 +17,9 @@ export const MODIFIER_LINKERS = ['na', 'ng', 'pang'];
 /** Introduce a kind of person as often as a locale: "service for beginners". */
 export const BENEFICIARY_PREPOSITIONS = ['for', 'para sa'];
 
+/** Start a fragment that narrows the previous answer: "yung English ws lang". */
+export const SELECTING_ARTICLES = ['yung', 'ung', 'yong'];
+
 /** Start a question for an explanation. */
 export const GENERAL_QUESTION_WORDS = ['what', 'whats', 'how', 'tell', 'ano', 'paano'];
 

@@ -48,6 +48,7 @@ export const UNRELATED_PHRASES = {
     mormon, lds, jehovah, born again, simbang gabi, terms of service, your service, work schedule, sleep schedule,
     my schedule, schedule ko, sched ko, schedule a, schedule an, schedule my, parking, paradahan, what to do,
     things to do, how many hours, service charge, the time in, samba dance, sign up, sign in, log in,
+    may pasok ba, may pasok po ba, unang biyahe, huling biyahe, susunod na biyahe,
     schedule ng biyahe, schedule ng pasok, oras ng biyahe, oras ng pasok, ang english ng, ang tagalog ng,
     anong english ng, anong tagalog ng, ano sa english, ano sa tagalog`,
   /** Areas that the directory has no place for. */
