@@ -111,7 +111,7 @@ describe('answerQuestion', () => {
       'yakal schedule',
       'No schedule is listed for Yakal. Please confirm the times with the locale.',
     ],
-  ])('words %s', (_title, question, expectedText) => {
+  ])('formats %s', (_title, question, expectedText) => {
     expect(askQuestion(question).text).toBe(expectedText);
   });
 

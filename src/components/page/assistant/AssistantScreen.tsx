@@ -17,7 +17,7 @@ const LANGUAGE_OPTIONS: Option<LanguageCode>[] = [
 
 export function AssistantScreen() {
   const [languageCode, setLanguageCode] = useSetting('assistantLang');
-  const {exchanges, suggestions, askQuestion, answerWithPosition} = useConversation(languageCode);
+  const {exchanges, suggestions, askQuestion} = useConversation(languageCode);
   const screenText = ASSISTANT_SCREEN_TEXT[languageCode];
 
   return (
@@ -32,12 +32,7 @@ export function AssistantScreen() {
           />
         </ToggleFrame>
       </ScreenHeader>
-      <ExchangeList
-        screenText={screenText}
-        exchanges={exchanges}
-        onAsk={askQuestion}
-        onUseLocation={answerWithPosition}
-      />
+      <ExchangeList screenText={screenText} exchanges={exchanges} onAsk={askQuestion} />
       <ChipScroller key={suggestions.join()}>
         {suggestions.map(suggestion => (
           <Chip key={suggestion} label={suggestion} onPress={() => askQuestion(suggestion)} />

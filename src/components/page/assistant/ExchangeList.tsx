@@ -8,16 +8,15 @@ import {ThemedText} from '../../common/ThemedText';
 import {QuestionBubble, ReplyBubble} from './bubbles';
 import {ExampleQuestions} from './ExampleQuestions';
 import {ReplyContent} from './ReplyContent';
-import type {Exchange} from './useConversation';
+import type {Exchange} from './useExchanges';
 
 interface Props {
   screenText: AssistantScreenText;
   exchanges: Exchange[];
   onAsk: (question: string) => void;
-  onUseLocation: (exchange: Exchange) => Promise<void>;
 }
 
-export function ExchangeList({screenText, exchanges, onAsk, onUseLocation}: Props) {
+export function ExchangeList({screenText, exchanges, onAsk}: Props) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const animated = !useReduceMotion();
 
@@ -37,11 +36,11 @@ export function ExchangeList({screenText, exchanges, onAsk, onUseLocation}: Prop
       {exchanges.map((exchange, index) => {
         const isLatest = index === exchanges.length - 1;
         return (
-          <MessageGroup key={index} onLayout={isLatest ? scrollToExchange : undefined}>
+          <MessageGroup key={exchange.question.id} onLayout={isLatest ? scrollToExchange : undefined}>
             <QuestionBubble>
-              <ThemedText color="onAccent">{exchange.question}</ThemedText>
+              <ThemedText color="onAccent">{exchange.question.text}</ThemedText>
             </QuestionBubble>
-            <ReplyContent exchange={exchange} isLatest={isLatest} onUseLocation={() => void onUseLocation(exchange)} />
+            <ReplyContent exchange={exchange} isLatest={isLatest} />
           </MessageGroup>
         );
       })}

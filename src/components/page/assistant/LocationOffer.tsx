@@ -1,16 +1,17 @@
 import {ASSISTANT_SCREEN_TEXT} from '../../../domain/assistant/assistantScreenText';
 import type {LanguageCode} from '../../../domain/schedule/scheduleLabels';
-import {useAppSelector} from '../../../hooks/redux/reduxHooks';
+import {useAppDispatch, useAppSelector} from '../../../hooks/redux/reduxHooks';
 import {useOpenAppSettings} from '../../../hooks/services/useOpenAppSettings';
+import {locateDevice} from '../../../provider/redux/thunks/locationThunks';
 import {Button} from '../../common/Button';
 import {Notice} from '../../common/Notice';
 
 interface Props {
   languageCode: LanguageCode;
-  onUseLocation: () => void;
 }
 
-export function LocationOffer({languageCode, onUseLocation}: Props) {
+export function LocationOffer({languageCode}: Props) {
+  const dispatch = useAppDispatch();
   const status = useAppSelector(state => state.location.status);
   const openAppSettings = useOpenAppSettings();
   const screenText = ASSISTANT_SCREEN_TEXT[languageCode];
@@ -22,7 +23,7 @@ export function LocationOffer({languageCode, onUseLocation}: Props) {
         icon="crosshairs-gps"
         variant="outlined"
         isBusy={status === 'locating'}
-        onPress={onUseLocation}
+        onPress={() => void dispatch(locateDevice())}
       />
       {status === 'denied' && (
         <Notice

@@ -1,25 +1,29 @@
+import {sortByNumber} from '../../collection/sortByNumber';
 import type {Locale} from '../../dataset/datasetSchema';
 import {MAX_NEARBY_COUNT, NEARBY_RADIUS_KM} from '../../geo/findNearbyLocales';
+import {findNearestIndexes} from '../../geo/findNearestIndexes';
 import {findNearestLocales} from '../../geo/findNearestLocales';
 import {getDistanceKm} from '../../geo/getDistanceKm';
 import type {Position} from '../../geo/Position';
 import type {ServiceFilter} from '../../schedule/serviceFilter';
 import type {IndexedPlace} from '../../search/buildSearchIndex';
-import {sortByNumber} from '../../collection/sortByNumber';
 import type {AssistantContext} from '../AssistantContext';
 import type {ScopeText} from '../messages/AssistantMessages';
-
-/** Bounds the records that one answer loads. It covers every city, but only the middle of a large region. */
-const MAX_PLACE_LOCALE_COUNT = 100;
+import {MAX_CARD_COUNT} from './Answer';
+import {groupLocalesByServiceOrder, type ServiceOrder} from './groupLocalesByServiceOrder';
 
 /** The locales that may answer a question. */
 export interface SearchScope {
   text: ScopeText;
   origin: Position;
+  /** Orders the candidates when origin does not: namesakes are ordered from the device. */
+  sortOrigin?: Position;
   /** The number of locales in a place. Undefined for other scopes. */
   localeCount?: number;
-  /** Returns candidates for filter, nearest first. maxResultCount saves work when only the nearest are needed. */
-  listLocales(filter: ServiceFilter, maxResultCount?: number): Locale[];
+  /** Returns the candidates for an answer that is ordered by distance, nearest first. */
+  listNearestLocales(filter: ServiceFilter): Locale[];
+  /** Returns the candidates for an answer that is ordered by time. */
+  listTimeCandidates(filter: ServiceFilter, getSortValue: ServiceOrder): Locale[];
 }
 
 export function createRadiusScope(
@@ -28,13 +32,16 @@ export function createRadiusScope(
   {directory, timeContext}: AssistantContext,
   radiusKm = NEARBY_RADIUS_KM,
 ): SearchScope {
+  const listLocales = (filter: ServiceFilter, maxResultCount: number) =>
+    findNearestLocales(directory, {origin, filter, nowMs: timeContext.nowMs, maxResultCount})
+      .filter(({distanceKm}) => distanceKm <= radiusKm)
+      .map(({locale}) => locale);
+
   return {
     text,
     origin,
-    listLocales: (filter, maxResultCount = MAX_NEARBY_COUNT) =>
-      findNearestLocales(directory, {origin, filter, nowMs: timeContext.nowMs, maxResultCount})
-        .filter(({distanceKm}) => distanceKm <= radiusKm)
-        .map(({locale}) => locale),
+    listNearestLocales: filter => listLocales(filter, MAX_CARD_COUNT),
+    listTimeCandidates: filter => listLocales(filter, MAX_NEARBY_COUNT),
   };
 }
 
@@ -52,8 +59,12 @@ export function createPlaceScope({place, localeIndexes}: IndexedPlace, context: 
     text: {kind: 'inside', name: hasDistinctRegion ? `${place.name} (${place.region})` : place.name},
     origin,
     localeCount: place.localeCount,
-    listLocales: (filter, maxResultCount = MAX_PLACE_LOCALE_COUNT) =>
-      findMembers(origin, filter, maxResultCount).map(({locale}) => locale),
+    listNearestLocales: filter => findMembers(origin, filter, MAX_CARD_COUNT).map(({locale}) => locale),
+    listTimeCandidates: (filter, getSortValue) =>
+      groupLocalesByServiceOrder(localeIndexes, filter, getSortValue, context)
+        .slice(0, MAX_CARD_COUNT)
+        .flatMap(tiedIndexes => findNearestIndexes(directory, origin, MAX_CARD_COUNT, tiedIndexes))
+        .map(localeIndex => directory.getLocale(localeIndex)),
   };
 }
 
@@ -64,5 +75,11 @@ export function createNamedScope(
   position: Position | undefined,
 ): SearchScope {
   const sortedLocales = position ? sortByNumber(locales, locale => getDistanceKm(position, locale)) : locales;
-  return {text: {kind: 'locale', name}, origin: sortedLocales[0] ?? locales[0], listLocales: () => sortedLocales};
+  return {
+    text: {kind: 'locale', name},
+    origin: sortedLocales[0] ?? locales[0],
+    sortOrigin: position,
+    listNearestLocales: () => sortedLocales,
+    listTimeCandidates: () => sortedLocales,
+  };
 }

@@ -6,7 +6,7 @@ import type {AssistantContext} from '../AssistantContext';
 import {isTimeOrder, type AssistantQuery} from '../AssistantQuery';
 import type {ReplySegment} from '../AssistantReply';
 import {getMessages} from '../messages/getMessages';
-import {createLocaleCards, MAX_CARD_COUNT, type Answer} from './Answer';
+import {createLocaleCards, type Answer} from './Answer';
 import {answerNoMatch} from './answerNoMatch';
 import {answerNearestSchedule, answerSchedule} from './answerSchedule';
 import {answerServices} from './answerServices';
@@ -33,7 +33,7 @@ export function answerArea(query: AssistantQuery, scope: SearchScope, context: A
     return answerServices(query, scope, context);
   }
 
-  const scopeLocales = scope.listLocales({}, MAX_CARD_COUNT);
+  const scopeLocales = scope.listNearestLocales({});
   if (query.intent === 'schedule' && scopeLocales[0]) {
     if (scope.text.kind === 'device') {
       return answerNearestSchedule(scopeLocales[0], context);
@@ -46,7 +46,7 @@ export function answerArea(query: AssistantQuery, scope: SearchScope, context: A
   const locales =
     scopeLocales.length > 0
       ? scopeLocales
-      : createRadiusScope(scope.text, scope.origin, context, Infinity).listLocales({}, MAX_CARD_COUNT);
+      : createRadiusScope(scope.text, scope.origin, context, Infinity).listNearestLocales({});
   if (!locales[0]) {
     return answerNoMatch(query, scope, context);
   }

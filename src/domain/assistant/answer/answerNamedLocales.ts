@@ -48,7 +48,7 @@ export function answerNamedLocales(
   const scope = createNamedScope(name, locales, context.position);
   const cards = isConstrained(query)
     ? createCards(findServices(scope, query, 'nearest', context.timeContext))
-    : createLocaleCards(scope.listLocales({}));
+    : createLocaleCards(scope.listNearestLocales({}));
   if (cards.length === 0) {
     return answerServices(query, scope, context);
   }

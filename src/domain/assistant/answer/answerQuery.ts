@@ -1,6 +1,6 @@
+import {sortByNumber} from '../../collection/sortByNumber';
 import type {Position} from '../../geo/Position';
 import {findPlaceById} from '../../search/buildSearchIndex';
-import {sortByNumber} from '../../collection/sortByNumber';
 import type {AssistantContext} from '../AssistantContext';
 import type {AssistantQuery} from '../AssistantQuery';
 import {joinSegments} from '../messages/createSegments';
@@ -18,7 +18,7 @@ function answerAtLocation(query: AssistantQuery, context: AssistantContext): Ans
   const {deviceTimezone} = context.timeContext;
   const {location} = query;
   const messages = getMessages(context);
-  const answerAround = (name: string, origin: Position) =>
+  const answerAroundPosition = (name: string, origin: Position) =>
     answerArea(query, createRadiusScope({kind: 'around', name}, origin, context), context);
 
   switch (location.kind) {
@@ -32,7 +32,7 @@ function answerAtLocation(query: AssistantQuery, context: AssistantContext): Ans
         return {segments: messages.unlisted(location.name)};
       }
       return location.isVicinity
-        ? answerAround(location.name, area.place.center)
+        ? answerAroundPosition(location.name, area.place.center)
         : answerArea(query, createPlaceScope(area, context), context);
     }
     case 'locales': {
@@ -43,7 +43,7 @@ function answerAtLocation(query: AssistantQuery, context: AssistantContext): Ans
         return {segments: messages.unlisted(location.name)};
       }
       return location.isVicinity
-        ? answerAround(location.name, createNamedScope(location.name, [locale, ...namesakes], position).origin)
+        ? answerAroundPosition(location.name, createNamedScope(location.name, [locale, ...namesakes], position).origin)
         : answerNamedLocales(query, location.name, [locale, ...namesakes], context);
     }
     case 'unlisted':

@@ -1,6 +1,6 @@
 import type {Locale} from '../../dataset/datasetSchema';
 import {createSchedulePredicate} from '../../schedule/findNextService';
-import {getTimezoneCity} from '../../time/formatTime';
+import {getTimezoneCity} from '../../time/timeFormats';
 import type {AssistantContext} from '../AssistantContext';
 import type {AssistantQuery} from '../AssistantQuery';
 import {joinSegments} from '../messages/createSegments';

@@ -1,8 +1,9 @@
-import type {Locale} from '../../dataset/datasetSchema';
-import {createSchedulePredicate, findNextService, type ServiceOccurrence} from '../../schedule/findNextService';
-import type {ServiceFilter} from '../../schedule/serviceFilter';
 import {groupItems} from '../../collection/groupItems';
 import {sortByNumber} from '../../collection/sortByNumber';
+import type {Locale} from '../../dataset/datasetSchema';
+import {getDistanceKm} from '../../geo/getDistanceKm';
+import {createSchedulePredicate, findNextService, type ServiceOccurrence} from '../../schedule/findNextService';
+import type {ServiceFilter} from '../../schedule/serviceFilter';
 import {parseMinuteOfDay} from '../../time/localTime';
 import type {TimeContext} from '../../time/TimeContext';
 import {isTimeOrder, type Intent, type ServiceConstraints} from '../AssistantQuery';
@@ -44,14 +45,22 @@ export function findServices(
   intent: Intent,
   timeContext: TimeContext,
 ): ServiceMatch[] {
+  const listCandidates = (filter: ServiceFilter) =>
+    isTimeOrder(intent)
+      ? scope.listTimeCandidates(filter, service => getSortValue(service, intent))
+      : scope.listNearestLocales(filter);
+
   const matches = createServiceFilters(constraints).flatMap(scopeFilter =>
-    scope.listLocales(scopeFilter, isTimeOrder(intent) ? undefined : MAX_CARD_COUNT).flatMap(locale => {
+    listCandidates(scopeFilter).flatMap(locale => {
       const filter = narrowFilter(locale, scopeFilter, intent, timeContext);
       const service = findNextService(locale, timeContext.nowMs, timeContext.timezoneRules, filter);
       return service ? [{locale, filter, service}] : [];
     }),
   );
-  const sortedMatches = sortByNumber(matches, ({service}) => getSortValue(service, intent));
+  const matchesByDistance = sortByNumber(matches, ({locale}) =>
+    getDistanceKm(scope.sortOrigin ?? scope.origin, locale),
+  );
+  const sortedMatches = sortByNumber(matchesByDistance, ({service}) => getSortValue(service, intent));
   return [...groupItems(sortedMatches, ({locale}) => locale.id).values()].map(([bestMatch]) => bestMatch);
 }
 

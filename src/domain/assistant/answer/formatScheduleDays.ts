@@ -1,6 +1,6 @@
 import type {ServiceSchedule} from '../../dataset/datasetSchema';
 import {formatLanguages} from '../../schedule/formatLanguages';
-import {formatStartTime} from '../../schedule/formatSchedule';
+import {formatStartTime} from '../../schedule/scheduleFormats';
 import {getWeekdayName, SCHEDULE_LABELS, type LanguageCode} from '../../schedule/scheduleLabels';
 import {groupSchedulesByDay} from '../../schedule/weeklyOrder';
 import type {AssistantContext} from '../AssistantContext';

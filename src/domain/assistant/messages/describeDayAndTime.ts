@@ -1,10 +1,12 @@
-import {formatClockTime, formatEpochDay} from '../../time/formatTime';
+import {formatMonthAndDay, type LanguageCode} from '../../schedule/scheduleLabels';
 import {getDayOfWeek} from '../../time/localTime';
+import {formatClockTime} from '../../time/timeFormats';
 import type {DayConstraint, DayOffset, DayPeriod, ServiceConstraints, TimeRelation} from '../AssistantQuery';
 import {MIDWEEK_DAYS, WEEKEND_DAYS} from '../vocabulary/constraintPhrases';
 
 /** The wording of day and time constraints in one language. */
 export interface DayAndTimeWording {
+  languageCode: LanguageCode;
   relativeDays: Record<DayOffset, string>;
   /** A period on its own: "in the morning". */
   periods: Record<DayPeriod, string>;
@@ -37,7 +39,7 @@ export function findDayGroup(day: DayConstraint | undefined): 'weekend' | 'midwe
 
 function describeDay(day: DayConstraint, period: DayPeriod | undefined, wording: DayAndTimeWording): string {
   if (day.kind === 'date') {
-    const date = `${wording.formatWeekdays([getDayOfWeek(day.epochDay)])} (${formatEpochDay(day.epochDay, 'MMM d')})`;
+    const date = `${wording.formatWeekdays([getDayOfWeek(day.epochDay)])} (${formatMonthAndDay(day.epochDay, wording.languageCode)})`;
     return period ? `${date} ${wording.periods[period]}` : date;
   }
   const appendPeriod = (dayName: string) => (period ? `${dayName} ${wording.dayPeriods[period]}` : dayName);

@@ -6,6 +6,7 @@ import {describeDayAndTime, findDayGroup, joinAlternatives, type DayAndTimeWordi
 const CONJUNCTION = 'or';
 
 const WORDING: DayAndTimeWording = {
+  languageCode: 'en',
   relativeDays: {0: 'today', 1: 'tomorrow', 2: 'the day after tomorrow'},
   periods: {
     dawn: 'early in the morning',

@@ -7,6 +7,7 @@ import {describeDayAndTime, findDayGroup, joinAlternatives, type DayAndTimeWordi
 const CONJUNCTION = 'o';
 
 const WORDING: DayAndTimeWording = {
+  languageCode: 'fil',
   relativeDays: {0: 'ngayong araw', 1: 'bukas', 2: 'sa makalawa'},
   periods: {
     dawn: 'sa madaling-araw',

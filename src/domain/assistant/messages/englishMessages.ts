@@ -1,9 +1,9 @@
-import {formatNumber} from '../../text/formatNumber';
 import type {OccurrenceText} from '../../schedule/describeOccurrence';
 import {SCHEDULE_LABELS} from '../../schedule/scheduleLabels';
+import {formatNumber} from '../../text/formatNumber';
 import {capitalizeText} from '../capitalizeText';
 import type {AssistantMessages, MatchText, ScopeText} from './AssistantMessages';
-import {createSegments as text, emphasizeText} from './createSegments';
+import {createSegments, emphasizeText} from './createSegments';
 import {describeServiceInEnglish} from './describeServiceInEnglish';
 
 const LABELS = SCHEDULE_LABELS.en;
@@ -18,7 +18,7 @@ function formatScope(scope: ScopeText): string {
 }
 
 function formatMatch({name, distance}: MatchText) {
-  return text`${emphasizeText(name)}${distance ? `, ${distance} from you` : ''}`;
+  return createSegments`${emphasizeText(name)}${distance ? `, ${distance} from you` : ''}`;
 }
 
 function formatStart({day, time, deviceTime}: OccurrenceText): string {
@@ -30,44 +30,45 @@ function formatStart({day, time, deviceTime}: OccurrenceText): string {
 export const ENGLISH_MESSAGES: AssistantMessages = {
   describeService: describeServiceInEnglish,
 
-  nearestLocale: match => text`The nearest locale is ${formatMatch(match)}.`,
+  nearestLocale: match => createSegments`The nearest locale is ${formatMatch(match)}.`,
   distantLocale: (radius, match) =>
-    text`No locale is listed within ${radius}. The closest listed one is ${formatMatch(match)}.`,
+    createSegments`No locale is listed within ${radius}. The closest listed one is ${formatMatch(match)}.`,
   localesInside: (placeName, localeCount, match) =>
     localeCount === 1
-      ? text`The only listed locale in ${placeName} is ${formatMatch(match)}.`
-      : text`There are ${formatNumber(localeCount)} listed locales in ${placeName}, including ${formatMatch(match)}.`,
+      ? createSegments`The only listed locale in ${placeName} is ${formatMatch(match)}.`
+      : createSegments`There are ${formatNumber(localeCount)} listed locales in ${placeName}, including ${formatMatch(match)}.`,
   localesAround: (placeName, match) =>
-    text`Here are the locales around ${placeName}, starting with ${formatMatch(match)}.`,
+    createSegments`Here are the locales around ${placeName}, starting with ${formatMatch(match)}.`,
   localeAddress: ({name, distance}, address) =>
-    text`${emphasizeText(name)} is ${distance ? `${distance} from you, ` : ''}at ${address}.`,
-  localeNextService: start => text`Its next service is ${formatStart(start)}.`,
+    createSegments`${emphasizeText(name)} is ${distance ? `${distance} from you, ` : ''}at ${address}.`,
+  localeNextService: start => createSegments`Its next service is ${formatStart(start)}.`,
 
   nearestService: (service, match) =>
-    text`The nearest ${service} is at ${formatMatch(match)}. It starts ${formatStart(match.start)}.`,
+    createSegments`The nearest ${service} is at ${formatMatch(match)}. It starts ${formatStart(match.start)}.`,
   distantService: (service, radius, match) =>
-    text`No ${service} is listed within ${radius}, but there is one at ${formatMatch(match)}, ${formatStart(match.start)}.`,
+    createSegments`No ${service} is listed within ${radius}, but there is one at ${formatMatch(match)}, ${formatStart(match.start)}.`,
   scopedService: (service, scope, match) =>
-    text`${capitalizeText(formatScope(scope))}, you can attend ${addArticle(service)} at ${formatMatch(match)}. It starts ${formatStart(match.start)}.`,
+    createSegments`${capitalizeText(formatScope(scope))}, you can attend ${addArticle(service)} at ${formatMatch(match)}. It starts ${formatStart(match.start)}.`,
   orderedService: (order, service, scope, match) =>
     scope.kind === 'locale'
-      ? text`The ${order} ${service} at ${emphasizeText(match.name)} starts ${formatStart(match.start)}, ${match.start.countdown}.`
-      : text`The ${order} ${service} ${formatScope(scope)} is at ${formatMatch(match)}. It starts ${formatStart(match.start)}, ${match.start.countdown}.`,
-  noService: (service, scope) => text`I couldn’t find ${addArticle(service)} ${formatScope(scope)}.`,
+      ? createSegments`The ${order} ${service} at ${emphasizeText(match.name)} starts ${formatStart(match.start)}, ${match.start.countdown}.`
+      : createSegments`The ${order} ${service} ${formatScope(scope)} is at ${formatMatch(match)}. It starts ${formatStart(match.start)}, ${match.start.countdown}.`,
+  noService: (service, scope) => createSegments`I couldn’t find ${addArticle(service)} ${formatScope(scope)}.`,
   alternativeService: (service, match) =>
-    text`The closest alternative is ${addArticle(service)} ${formatStart(match.start)} at ${formatMatch(match)}.`,
+    createSegments`The closest alternative is ${addArticle(service)} ${formatStart(match.start)} at ${formatMatch(match)}.`,
 
   scheduleHeading: (name, area, service, timezoneCity) =>
-    text`Here is ${service ? `every ${service} at` : 'the weekly schedule for'} ${emphasizeText(name)} (${area})${formatTimezone(timezoneCity)}:`,
-  localeScheduleHeading: timezoneCity => text`Here is its weekly schedule${formatTimezone(timezoneCity)}:`,
-  noSchedule: name => text`No schedule is listed for ${emphasizeText(name)}. Please confirm the times with the locale.`,
+    createSegments`Here is ${service ? `every ${service} at` : 'the weekly schedule for'} ${emphasizeText(name)} (${area})${formatTimezone(timezoneCity)}:`,
+  localeScheduleHeading: timezoneCity => createSegments`Here is its weekly schedule${formatTimezone(timezoneCity)}:`,
+  noSchedule: name =>
+    createSegments`No schedule is listed for ${emphasizeText(name)}. Please confirm the times with the locale.`,
   sharedName: (name, localeCount, service) =>
-    text`There are ${formatNumber(localeCount)} locales named ${emphasizeText(name)}. You can find ${service ? addArticle(service) : 'one'} in:`,
+    createSegments`There are ${formatNumber(localeCount)} locales named ${emphasizeText(name)}. You can find ${service ? addArticle(service) : 'one'} in:`,
 
   unlisted: name =>
-    text`${emphasizeText(name)} is not listed in the public directory, which leaves out some places. Try another city, or ask your locale.`,
+    createSegments`${emphasizeText(name)} is not listed in the public directory, which leaves out some places. Try another city, or ask your locale.`,
   wideArea: name =>
-    text`${emphasizeText(name)} is too wide an area to search. Which city, province or country do you mean?`,
+    createSegments`${emphasizeText(name)} is too wide an area to search. Which city, province or country do you mean?`,
   needsPosition: 'I need to know where to look. Use your location, or tell me a city.',
   needsWeekday: 'Schedules repeat weekly, so which day of the week should I check?',
   thanks: 'You’re welcome! Ask me anytime about locales and service times.',

@@ -1,8 +1,8 @@
-import {formatNumber} from '../../text/formatNumber';
 import type {OccurrenceText} from '../../schedule/describeOccurrence';
 import {SCHEDULE_LABELS} from '../../schedule/scheduleLabels';
+import {formatNumber} from '../../text/formatNumber';
 import type {AssistantMessages, MatchText, ScopeText} from './AssistantMessages';
-import {createSegments as text, emphasizeText} from './createSegments';
+import {createSegments, emphasizeText} from './createSegments';
 import {describeServiceInFilipino} from './describeServiceInFilipino';
 
 const LABELS = SCHEDULE_LABELS.fil;
@@ -16,7 +16,7 @@ function formatScope(scope: ScopeText): string {
 }
 
 function formatMatch({name, distance}: MatchText) {
-  return text`${emphasizeText(name)}${distance ? `, ${distance} mula sa iyo` : ''}`;
+  return createSegments`${emphasizeText(name)}${distance ? `, ${distance} mula sa iyo` : ''}`;
 }
 
 function formatStart({day, time, deviceTime}: OccurrenceText): string {
@@ -27,44 +27,46 @@ function formatStart({day, time, deviceTime}: OccurrenceText): string {
 export const FILIPINO_MESSAGES: AssistantMessages = {
   describeService: describeServiceInFilipino,
 
-  nearestLocale: match => text`Ang pinakamalapit na lokal ay ang ${formatMatch(match)}.`,
+  nearestLocale: match => createSegments`Ang pinakamalapit na lokal ay ang ${formatMatch(match)}.`,
   distantLocale: (radius, match) =>
-    text`Walang nakalistang lokal sa loob ng ${radius}. Ang pinakamalapit na nakalista ay ang ${formatMatch(match)}.`,
+    createSegments`Walang nakalistang lokal sa loob ng ${radius}. Ang pinakamalapit na nakalista ay ang ${formatMatch(match)}.`,
   localesInside: (placeName, localeCount, match) =>
     localeCount === 1
-      ? text`Ang tanging nakalistang lokal sa ${placeName} ay ang ${formatMatch(match)}.`
-      : text`May ${formatNumber(localeCount)} nakalistang lokal sa ${placeName}, kabilang ang ${formatMatch(match)}.`,
+      ? createSegments`Ang tanging nakalistang lokal sa ${placeName} ay ang ${formatMatch(match)}.`
+      : createSegments`May ${formatNumber(localeCount)} nakalistang lokal sa ${placeName}, kabilang ang ${formatMatch(match)}.`,
   localesAround: (placeName, match) =>
-    text`Narito ang mga lokal sa paligid ng ${placeName}, kabilang ang ${formatMatch(match)}.`,
+    createSegments`Narito ang mga lokal sa paligid ng ${placeName}, kabilang ang ${formatMatch(match)}.`,
   localeAddress: ({name, distance}, address) =>
-    text`Ang lokal ng ${emphasizeText(name)} ay nasa ${address}${distance ? `, ${distance} mula sa iyo` : ''}.`,
-  localeNextService: start => text`Ang susunod na pagsamba roon ay ${formatStart(start)}.`,
+    createSegments`Ang lokal ng ${emphasizeText(name)} ay nasa ${address}${distance ? `, ${distance} mula sa iyo` : ''}.`,
+  localeNextService: start => createSegments`Ang susunod na pagsamba roon ay ${formatStart(start)}.`,
 
   nearestService: (service, match) =>
-    text`Ang pinakamalapit na may ${service} ay ang ${formatMatch(match)}. Magsisimula ito ${formatStart(match.start)}.`,
+    createSegments`Ang pinakamalapit na may ${service} ay ang ${formatMatch(match)}. Magsisimula ito ${formatStart(match.start)}.`,
   distantService: (service, radius, match) =>
-    text`Walang nakalistang ${service} sa loob ng ${radius}, pero mayroon sa ${formatMatch(match)}, ${formatStart(match.start)}.`,
+    createSegments`Walang nakalistang ${service} sa loob ng ${radius}, pero mayroon sa ${formatMatch(match)}, ${formatStart(match.start)}.`,
   scopedService: (service, scope, match) =>
-    text`May ${service} ${formatScope(scope)}. Puwede kang dumalo sa ${formatMatch(match)}, ${formatStart(match.start)}.`,
+    createSegments`May ${service} ${formatScope(scope)}. Puwede kang dumalo sa ${formatMatch(match)}, ${formatStart(match.start)}.`,
   orderedService: (order, service, scope, match) =>
     scope.kind === 'locale'
-      ? text`Ang ${ORDER_ADJECTIVES[order]} ${service} sa lokal ng ${emphasizeText(match.name)} ay ${formatStart(match.start)}, ${match.start.countdown}.`
-      : text`Ang ${ORDER_ADJECTIVES[order]} ${service} ${formatScope(scope)} ay sa ${formatMatch(match)}. Magsisimula ito ${formatStart(match.start)}, ${match.start.countdown}.`,
-  noService: (service, scope) => text`Wala akong nakitang ${service} ${formatScope(scope)}.`,
+      ? createSegments`Ang ${ORDER_ADJECTIVES[order]} ${service} sa lokal ng ${emphasizeText(match.name)} ay ${formatStart(match.start)}, ${match.start.countdown}.`
+      : createSegments`Ang ${ORDER_ADJECTIVES[order]} ${service} ${formatScope(scope)} ay sa ${formatMatch(match)}. Magsisimula ito ${formatStart(match.start)}, ${match.start.countdown}.`,
+  noService: (service, scope) => createSegments`Wala akong nakitang ${service} ${formatScope(scope)}.`,
   alternativeService: (service, match) =>
-    text`Sa halip, may ${service} ${formatStart(match.start)} sa ${formatMatch(match)}.`,
+    createSegments`Sa halip, may ${service} ${formatStart(match.start)} sa ${formatMatch(match)}.`,
 
   scheduleHeading: (name, area, service, timezoneCity) =>
-    text`Narito ang ${service ? `mga ${service} sa` : 'lingguhang iskedyul ng'} lokal ng ${emphasizeText(name)} (${area})${formatTimezone(timezoneCity)}:`,
-  localeScheduleHeading: timezoneCity => text`Narito ang lingguhang iskedyul nito${formatTimezone(timezoneCity)}:`,
-  noSchedule: name => text`Walang nakalistang iskedyul ang ${emphasizeText(name)}. Pakikumpirma ang oras sa lokal.`,
+    createSegments`Narito ang ${service ? `mga ${service} sa` : 'lingguhang iskedyul ng'} lokal ng ${emphasizeText(name)} (${area})${formatTimezone(timezoneCity)}:`,
+  localeScheduleHeading: timezoneCity =>
+    createSegments`Narito ang lingguhang iskedyul nito${formatTimezone(timezoneCity)}:`,
+  noSchedule: name =>
+    createSegments`Walang nakalistang iskedyul ang ${emphasizeText(name)}. Pakikumpirma ang oras sa lokal.`,
   sharedName: (name, localeCount, service) =>
-    text`May ${formatNumber(localeCount)} lokal na ${emphasizeText(name)} ang pangalan. ${service ? `May ${service}` : 'Mayroon'} sa mga lugar na ito:`,
+    createSegments`May ${formatNumber(localeCount)} lokal na ${emphasizeText(name)} ang pangalan. ${service ? `May ${service}` : 'Mayroon'} sa mga lugar na ito:`,
 
   unlisted: name =>
-    text`Hindi nakalista ang ${emphasizeText(name)} sa pampublikong direktoryo; may mga lugar na hindi kasama rito. Sumubok ng ibang lungsod, o magtanong sa inyong lokal.`,
+    createSegments`Hindi nakalista ang ${emphasizeText(name)} sa pampublikong direktoryo; may mga lugar na hindi kasama rito. Sumubok ng ibang lungsod, o magtanong sa inyong lokal.`,
   wideArea: name =>
-    text`Masyadong malawak ang ${emphasizeText(name)}. Aling lungsod, lalawigan o bansa ang tinutukoy mo?`,
+    createSegments`Masyadong malawak ang ${emphasizeText(name)}. Aling lungsod, lalawigan o bansa ang tinutukoy mo?`,
   needsPosition: 'Kailangan kong malaman kung saan maghahanap. Gamitin ang lokasyon mo, o magbigay ng lungsod.',
   needsWeekday: 'Lingguhan ang iskedyul ng pagsamba, kaya anong araw ang gusto mong tingnan ko?',
   thanks: 'Walang anuman! Magtanong lang ulit tungkol sa mga lokal at oras ng pagsamba.',

@@ -1,3 +1,4 @@
+import {sortByNumber} from '../../collection/sortByNumber';
 import type {Locale} from '../../dataset/datasetSchema';
 import type {LocaleDirectory} from '../../dataset/LocaleDirectory';
 import {NEARBY_RADIUS_KM} from '../../geo/findNearbyLocales';
@@ -5,7 +6,6 @@ import {getDistanceKm} from '../../geo/getDistanceKm';
 import type {Position} from '../../geo/Position';
 import type {IndexedPlace} from '../../search/buildSearchIndex';
 import {joinTerms} from '../../search/searchKeys';
-import {sortByNumber} from '../../collection/sortByNumber';
 import {tokenizeText} from '../../search/tokenizeText';
 import type {AssistantContext} from '../AssistantContext';
 import type {QueryLocation} from '../AssistantQuery';

@@ -1,7 +1,7 @@
-import type {NameIndex} from '../../search/buildNameIndex';
-import {findEqualKeys, listCorrections} from '../../search/findKeys';
 import {groupItems} from '../../collection/groupItems';
+import type {NameIndex} from '../../search/buildNameIndex';
 import {isWithinEditDistance} from '../../search/isWithinEditDistance';
+import {findEqualKeys, listCorrections} from '../../search/keyLookups';
 import {getWorldPlaceNames} from '../../search/worldPlaceNames';
 import {getVocabulary} from '../vocabulary/getVocabulary';
 import type {PhraseType} from '../vocabulary/Meaning';

@@ -1,5 +1,5 @@
 import {getIndexedPlace, type SearchIndex} from '../../search/buildSearchIndex';
-import {listCorrections} from '../../search/findKeys';
+import {listCorrections} from '../../search/keyLookups';
 import {MATCH_TIER, matchKeys} from '../../search/matchNames';
 import {joinTerms, listSpellingKeys, removeDesignators} from '../../search/searchKeys';
 import type {Token} from '../../search/tokenizeText';

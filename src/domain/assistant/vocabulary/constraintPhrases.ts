@@ -1,7 +1,7 @@
 import type {DayConstraint, DayPeriod, TimeRelation} from '../AssistantQuery';
 
 /** Stands for every sign language of the dataset. */
-export const ANY_SIGN_LANGUAGE = 'Sign';
+const ANY_SIGN_LANGUAGE = 'Sign';
 /** Languages that the directory lists under several labels. */
 export const LANGUAGE_LABELS: ReadonlyMap<string, string[]> = new Map([
   [ANY_SIGN_LANGUAGE, ['Filipino Sign', 'English Sign']],
