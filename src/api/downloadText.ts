@@ -1,7 +1,7 @@
 import type {DatasetHost, HttpRequestOptions} from '../services/DatasetHost';
 
 /** Covers the entire download, because React Native's fetch resolves only after the whole body has arrived. */
-export const DOWNLOAD_TIMEOUT_MS = 15_000;
+const DOWNLOAD_TIMEOUT_MS = 15_000;
 const MAX_BODY_BYTES = 100_000_000;
 
 function assertAllowedScheme(host: DatasetHost, url: string): void {

@@ -31,6 +31,15 @@ describe('syncDataset', () => {
     expect(await runSync(services)).toBe('updated');
   });
 
+  it('downloads the same version again once a record has proved unreadable', async () => {
+    const services = await createSyncedServices();
+    const datasetStorage = openDatasetStorage(services.storage);
+    services.storage.stores.get('dataset-a').delete('locale:0');
+    expect(() => datasetStorage.getDirectory().getLocale(0)).toThrow('"locale:0" is missing');
+
+    expect(await syncDataset(services, datasetStorage)).toBe('updated');
+  });
+
   it('ignores fields that a later builder adds', async () => {
     const services = await createSyncedServices();
     services.datasetHost.publishText(JSON.stringify({...createDataset([{...LUNA, phone: '555'}]), districts: []}));

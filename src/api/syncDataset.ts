@@ -26,7 +26,7 @@ async function downloadDataset(services: SyncServices, manifest: DatasetManifest
 /** Replaces the stored dataset when the host's version differs. On rejection the stored dataset is unchanged. */
 export async function syncDataset(services: SyncServices, datasetStorage: DatasetStorage): Promise<SyncResult> {
   const manifest = await downloadManifest(services.datasetHost);
-  if (manifest.version === datasetStorage.getDirectory()?.summary.version) {
+  if (manifest.version === datasetStorage.getIntactDirectory()?.summary.version) {
     return 'unchanged';
   }
 

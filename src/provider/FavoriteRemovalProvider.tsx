@@ -1,11 +1,11 @@
 import {createContext, useCallback, useState, type ReactNode} from 'react';
 import {runWithErrorToast, showUndoToast} from '../components/layout/toasts';
 import {MessageModal} from '../components/modal/MessageModal';
-import {formatCount} from '../domain/text/formatCount';
 import type {Favorite} from '../domain/saved/savedRecords';
+import {formatCount} from '../domain/text/formatCount';
 import {useAppStore} from '../hooks/redux/reduxHooks';
-import {removeFavorite, restoreFavorite} from './redux/thunks/favoriteThunks';
 import {selectLocaleReminders} from './redux/slices/remindersSlice';
+import {removeFavorite, restoreFavorite} from './redux/thunks/favoriteThunks';
 
 interface Props {
   children: ReactNode;

@@ -11,7 +11,7 @@ const OLD_LOCALES = [MABINI, LUNA];
 const NEW_LOCALES = [SILANG, {...LUNA, name: 'Luna Heights'}, {...MABINI, schedules: []}];
 
 /** One zone instead of 600 keeps the number of writes small. */
-async function refreshTo(services, locales) {
+async function refreshToLocales(services, locales) {
   const dataset = {...createDataset(locales), timezones: {'Asia/Manila': offsetTables['Asia/Manila']}};
   services.datasetHost.publishText(JSON.stringify(dataset));
   await openTestStore(services);
@@ -20,8 +20,8 @@ async function refreshTo(services, locales) {
 /** Returns a phone that has user records, OLD_LOCALES in the active slot and an earlier dataset in the other. */
 async function createServicesWithBothSlots() {
   const services = createTestServices();
-  await refreshTo(services, [MABINI]);
-  await refreshTo(services, OLD_LOCALES);
+  await refreshToLocales(services, [MABINI]);
+  await refreshToLocales(services, OLD_LOCALES);
   services.storage.stores.set('user', new Map(Object.entries(userStoreVersion1)));
   return services;
 }
@@ -36,7 +36,7 @@ async function interruptRefresh(allowedWriteCount: number) {
       throw new Error('Process terminated');
     }
   };
-  await refreshTo(services, NEW_LOCALES);
+  await refreshToLocales(services, NEW_LOCALES);
   services.storage.beforeWrite = () => {};
   return {storage: services.storage, writeCount};
 }

@@ -2,12 +2,14 @@ import type {Dataset} from '../../domain/dataset/datasetSchema';
 import type {LocaleDirectory} from '../../domain/dataset/LocaleDirectory';
 import type {StorageProvider} from '../../services/KeyValueStore';
 import {DATASET_SLOT_STORES, DATASET_STATE_KEYS, DATASET_STATE_STORE, type DatasetSlot} from '../storageKeys';
-import {readDatasetSlot} from './readDatasetSlot';
+import {isSlotComplete, readDatasetSlot} from './readDatasetSlot';
 import {writeDatasetSlot, type DatasetRelease} from './writeDatasetSlot';
 
 export interface DatasetStorage {
   /** Returns undefined when no readable dataset is stored. */
   getDirectory(): LocaleDirectory | undefined;
+  /** Returns undefined after a fallback to the older slot, and once an entry has proved unreadable. */
+  getIntactDirectory(): LocaleDirectory | undefined;
   /** Atomic: after a failure or a process exit, the previous dataset is still the active one. */
   replaceDataset(dataset: Dataset, release: DatasetRelease): Promise<LocaleDirectory>;
   /** Returns when the host last confirmed that the stored dataset is current. */
@@ -34,14 +36,20 @@ function openSlot(storage: StorageProvider, slot: DatasetSlot): ActiveDataset | 
 
 export function openDatasetStorage(storage: StorageProvider): DatasetStorage {
   const stateStore = storage.openStore(DATASET_STATE_STORE);
-  const storedSlot = stateStore.getString(DATASET_STATE_KEYS.activeSlot) === 'b' ? 'b' : 'a';
-  let active = openSlot(storage, storedSlot) ?? openSlot(storage, getOtherSlot(storedSlot));
+  const getLatestSlot = () => (stateStore.getString(DATASET_STATE_KEYS.activeSlot) === 'b' ? 'b' : 'a');
+  let active = openSlot(storage, getLatestSlot()) ?? openSlot(storage, getOtherSlot(getLatestSlot()));
 
   return {
     getDirectory: () => active?.directory,
 
+    getIntactDirectory() {
+      const isIntact =
+        active?.slot === getLatestSlot() && isSlotComplete(storage.openStore(DATASET_SLOT_STORES[active.slot]));
+      return isIntact ? active?.directory : undefined;
+    },
+
     async replaceDataset(dataset, release) {
-      const slot = active ? getOtherSlot(active.slot) : storedSlot;
+      const slot = active ? getOtherSlot(active.slot) : getLatestSlot();
       await writeDatasetSlot(storage.openStore(DATASET_SLOT_STORES[slot]), dataset, release);
 
       const replacement = openSlot(storage, slot);
@@ -55,7 +63,7 @@ export function openDatasetStorage(storage: StorageProvider): DatasetStorage {
 
     getLastSyncMs() {
       // After a fallback to the other slot, the stored time belongs to a newer dataset than the active one.
-      if (active?.slot !== stateStore.getString(DATASET_STATE_KEYS.activeSlot)) {
+      if (active?.slot !== getLatestSlot()) {
         return undefined;
       }
       const lastSyncMs = Date.parse(stateStore.getString(DATASET_STATE_KEYS.lastSyncAt) ?? '');

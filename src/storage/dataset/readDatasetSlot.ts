@@ -19,7 +19,7 @@ function memoize<Value, Key = void>(load: (key: Key) => Value): (key: Key) => Va
   };
 }
 
-/** Marks the slot incomplete, so that the next launch downloads the dataset again, and returns the error to throw. */
+/** Marks the slot incomplete, so that the next refresh downloads the dataset again, and returns the error to throw. */
 function invalidateSlot(store: KeyValueStore, key: string, cause?: unknown): Error {
   store.remove(DATASET_KEYS.formatVersion);
   return new Error(`Dataset entry "${key}" is missing or unreadable`, {cause});
@@ -47,9 +47,13 @@ function readOffsetTable(store: KeyValueStore, timezone: string): OffsetTable | 
   return store.getString(key) === undefined ? undefined : readJson<OffsetTable>(store, key);
 }
 
+export function isSlotComplete(store: KeyValueStore): boolean {
+  return store.getString(DATASET_KEYS.formatVersion) === String(DATASET_FORMAT_VERSION);
+}
+
 /** Opens the dataset in store. Returns undefined when the slot is incomplete, and throws when it is unreadable. */
 export function readDatasetSlot(store: KeyValueStore): LocaleDirectory | undefined {
-  if (store.getString(DATASET_KEYS.formatVersion) !== String(DATASET_FORMAT_VERSION)) {
+  if (!isSlotComplete(store)) {
     return undefined;
   }
 

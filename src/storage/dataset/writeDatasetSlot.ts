@@ -1,6 +1,6 @@
 import KDBush from 'kdbush';
-import type {Dataset, Locale} from '../../domain/dataset/datasetSchema';
 import {forEachInBatches, yieldToEventLoop} from '../../domain/collection/forEachInBatches';
+import type {Dataset, Locale} from '../../domain/dataset/datasetSchema';
 import {listServiceLanguages} from '../../domain/dataset/listServiceLanguages';
 import type {DatasetSummary} from '../../domain/dataset/LocaleDirectory';
 import type {DatasetManifest} from '../../domain/dataset/manifestSchema';

@@ -3,10 +3,23 @@ import {MS_PER_DAY} from '../../../domain/time/timeUnits';
 import type {AppThunk} from '../createAppStore';
 import {refreshFailed, refreshStarted, refreshSucceeded, type RefreshResult} from '../slices/datasetSlice';
 import {reconcileReminders} from './reconcileReminders';
-import {trackEvent} from './settingsThunks';
+import {trackEvent} from './trackEvent';
 
 /** A phone can keep the app alive for weeks, so refreshing at launch alone is not enough. */
 const MAX_SYNC_AGE_MS = MS_PER_DAY;
+
+function recordSync(): AppThunk {
+  return (dispatch, _, {services, datasetStorage}) => {
+    const lastSyncMs = services.device.getNowMs();
+    dispatch(refreshSucceeded({lastSyncMs}));
+    try {
+      datasetStorage.setLastSyncMs(lastSyncMs);
+    } catch (error) {
+      // The dataset is current. A later launch without a connection only reports an earlier date for it.
+      console.warn('lastSyncMs write failed', error);
+    }
+  };
+}
 
 function runRefresh(): AppThunk<Promise<RefreshResult>> {
   return async (dispatch, _, {services, datasetStorage}) => {
@@ -17,9 +30,7 @@ function runRefresh(): AppThunk<Promise<RefreshResult>> {
         dispatch(trackEvent('dataset_updated'));
         await dispatch(reconcileReminders());
       }
-      const lastSyncMs = services.device.getNowMs();
-      datasetStorage.setLastSyncMs(lastSyncMs);
-      dispatch(refreshSucceeded({lastSyncMs}));
+      dispatch(recordSync());
       return result;
     } catch (error) {
       console.warn('Dataset refresh failed', error);

@@ -18,7 +18,7 @@ function updateFix(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services, fixRequest}) => {
     dispatch(locationChanged({status: 'locating'}));
     try {
-      const fix = await fixRequest.runOrJoin(() => services.location.getFix());
+      const fix = (await fixRequest.runOrJoin(() => services.location.getFix())) ?? getState().location.fix;
       // Permission can be withdrawn during the wait.
       if (getState().location.status === 'locating') {
         const isCurrent = fix !== undefined && isFixCurrent(fix, services.device.getNowMs());

@@ -21,7 +21,7 @@ function reconcileReminder(directory: LocaleDirectory, reminder: Reminder): AppT
   };
 }
 
-function reconcileAll(directory: LocaleDirectory): AppThunk<Promise<DeliveryProblem | undefined>> {
+function reconcileAllReminders(directory: LocaleDirectory): AppThunk<Promise<DeliveryProblem | undefined>> {
   return async (dispatch, getState, {services: {notifier}}) => {
     const reminders = selectReminders(getState());
     const knownIds = new Set(reminders.map(({notificationId}) => notificationId));
@@ -47,13 +47,13 @@ function reconcileAll(directory: LocaleDirectory): AppThunk<Promise<DeliveryProb
 export function reconcileReminders(): AppThunk<Promise<void>> {
   return (dispatch, _, {datasetStorage, reminderQueue}) =>
     reminderQueue.enqueueTask(async () => {
-      const directory = datasetStorage.getDirectory();
-      // A missing dataset is not evidence that a service was removed.
+      const directory = datasetStorage.getIntactDirectory();
+      // A missing or older dataset is not evidence that a service was removed.
       if (!directory) {
         return;
       }
       try {
-        dispatch(deliveryProblemChanged(await dispatch(reconcileAll(directory))));
+        dispatch(deliveryProblemChanged(await dispatch(reconcileAllReminders(directory))));
       } catch (error) {
         console.warn('Reminder reconciliation failed', error);
         dispatch(deliveryProblemChanged('schedulingFailed'));

@@ -19,7 +19,7 @@ const listNotifications = () => [...services.notifier.scheduledById.values()];
 const readStoredReminders = () => openUserStorage(services.storage).reminders.readAll();
 const readStoredFavorites = () => openUserStorage(services.storage).favorites.readAll();
 
-async function refreshTo(locales) {
+async function refreshToLocales(locales) {
   services.datasetHost.publishLocales(locales);
   await store.dispatch(refreshDataset());
 }
@@ -66,7 +66,7 @@ describe('saveReminder', () => {
 
   it('refuses a 65th reminder', async () => {
     const locales = Array.from({length: 65}, (_, index) => createLocale({id: String(index)}));
-    await refreshTo(locales);
+    await refreshToLocales(locales);
 
     const results = await Promise.all(
       locales.map(locale => store.dispatch(saveReminder(createFirstServiceReminder(locale)))),
@@ -109,15 +109,15 @@ describe('with a saved reminder', () => {
   });
 
   it('orphans it and cancels its notification when a refresh removes the service', async () => {
-    await refreshTo([{...MABINI, schedules: MABINI.schedules.slice(1)}]);
+    await refreshToLocales([{...MABINI, schedules: MABINI.schedules.slice(1)}]);
 
     expect(readStoredReminders()).toMatchObject([{status: 'orphaned'}]);
     expect(listNotifications()).toEqual([]);
   });
 
   it('reactivates it when the service returns', async () => {
-    await refreshTo([LUNA]);
-    await refreshTo(TEST_LOCALES);
+    await refreshToLocales([LUNA]);
+    await refreshToLocales(TEST_LOCALES);
 
     expect(readStoredReminders()).toMatchObject([{status: 'active'}]);
     expect(listNotifications()).toHaveLength(1);
@@ -148,6 +148,18 @@ describe('with a saved reminder', () => {
 
     expect(listNotifications()).toEqual([]);
   });
+});
+
+it('keeps a notification after a fallback to an older dataset that lacks its service', async () => {
+  const newLocale = createLocale({id: 'new'});
+  await refreshToLocales([newLocale]);
+  await store.dispatch(saveReminder(createFirstServiceReminder(newLocale)));
+  services.storage.stores.get('dataset-b').clear();
+  services.device.isOnline = false;
+
+  await openTestStore(services);
+
+  expect(listNotifications()).toHaveLength(1);
 });
 
 it('keeps a reminder on the locale’s clock when the phone changes zone', async () => {

@@ -4,7 +4,7 @@ import {deviceChanged} from '../slices/deviceSlice';
 import {refreshDataset, refreshDatasetIfStale} from './datasetThunks';
 import {renewExpiringFix, syncLocation} from './locationThunks';
 import {reconcileReminders} from './reconcileReminders';
-import {trackEvent} from './settingsThunks';
+import {trackEvent} from './trackEvent';
 
 /** Starts the launch tasks, none of which blocks the UI, and follows device events until unsubscribed. */
 export function startApp(): AppThunk<Unsubscribe> {

@@ -1,9 +1,9 @@
+import type {LocaleDirectory} from '../../../domain/dataset/LocaleDirectory';
+import {formatNotificationText} from '../../../domain/reminder/formatNotificationText';
 import {getFireTime} from '../../../domain/reminder/getFireTime';
 import {findReminderTarget} from '../../../domain/reminder/reminderRules';
 import type {Reminder} from '../../../domain/saved/savedRecords';
-import {formatNotificationText} from '../../../domain/reminder/formatNotificationText';
-import {formatClockTime} from '../../../domain/time/formatTime';
-import type {LocaleDirectory} from '../../../domain/dataset/LocaleDirectory';
+import {formatClockTime} from '../../../domain/time/timeFormats';
 import type {CoreServices} from '../../../services/Services';
 
 /** Schedules reminder's notification when it is enabled and directory lists its service, and cancels it otherwise. */

@@ -1,5 +1,4 @@
 import type {Settings} from '../../../domain/settings/settingsSchema';
-import type {DiagnosticsEvent} from '../../../services/Diagnostics';
 import type {AppThunk} from '../createAppStore';
 import {settingsChanged} from '../slices/settingsSlice';
 
@@ -8,14 +7,5 @@ export function updateSetting<Name extends keyof Settings>(name: Name, value: Se
   return (dispatch, _, {userStorage}) => {
     userStorage.writeSetting(name, value);
     dispatch(settingsChanged({[name]: value}));
-  };
-}
-
-/** Reports event only when the user has switched diagnostics on. */
-export function trackEvent(event: DiagnosticsEvent): AppThunk {
-  return (_, getState, {services}) => {
-    if (getState().settings.diagnosticsEnabled) {
-      services.diagnostics.track(event);
-    }
   };
 }
