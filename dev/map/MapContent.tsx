@@ -1,4 +1,4 @@
-import type {LeafletMouseEvent, Map as LeafletMap} from 'leaflet';
+import type {Map as LeafletMap, LeafletMouseEvent} from 'leaflet';
 import {useEffect, useMemo} from 'react';
 import {useTheme} from 'styled-components/native';
 import {ClusterBubble} from '../../src/components/section/map/ClusterBubble';

@@ -1,6 +1,6 @@
 import {bounds, point, type Bounds, type Map as LeafletMap, type Point} from 'leaflet';
 import type {Position} from '../../src/domain/geo/Position';
-import {wrapLongitude} from '../../src/domain/map/wrapLongitude';
+import {wrapLongitude} from '../../src/domain/geo/wrapLongitude';
 import type {MapSurfaceProps} from '../../src/services/MapSurfaceProps';
 import type {PlaceName, PlaceType} from './listPlaceNames';
 import type {VisibleMarker} from './listVisibleMarkers';

@@ -1,6 +1,6 @@
 import {point, type Map as LeafletMap, type Point} from 'leaflet';
+import {wrapLongitude} from '../../src/domain/geo/wrapLongitude';
 import type {Camera} from '../../src/domain/map/Camera';
-import {wrapLongitude} from '../../src/domain/map/wrapLongitude';
 import type {MapSurfaceProps} from '../../src/services/MapSurfaceProps';
 
 type OverlayInsets = MapSurfaceProps['overlayInsets'];

@@ -1,7 +1,7 @@
 import type {Locale} from '../../src/domain/dataset/datasetSchema';
 import type {LocaleDirectory} from '../../src/domain/dataset/LocaleDirectory';
+import {getMedianPosition} from '../../src/domain/geo/getMedianPosition';
 import type {Position} from '../../src/domain/geo/Position';
-import {getMedianPosition} from '../../src/domain/map/getMedianPosition';
 
 export type PlaceType = 'country' | 'city' | 'locale';
 

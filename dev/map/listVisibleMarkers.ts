@@ -5,8 +5,8 @@ import {
   type MarkerMetrics,
 } from '../../src/components/section/map/markerMetrics';
 import type {Position} from '../../src/domain/geo/Position';
+import {wrapLongitude} from '../../src/domain/geo/wrapLongitude';
 import {getFeaturePosition, type Cluster, type ClusterIndex} from '../../src/domain/map/clusterIndex';
-import {wrapLongitude} from '../../src/domain/map/wrapLongitude';
 import type {MapSurfaceProps} from '../../src/services/MapSurfaceProps';
 import type {MapView} from './useMapView';
 

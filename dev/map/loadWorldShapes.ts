@@ -4,8 +4,8 @@ import {feature, mesh} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
 import detailedAtlasUrl from 'world-atlas/countries-10m.json?url';
 import overviewAtlasUrl from 'world-atlas/countries-50m.json?url';
+import {wrapLongitude} from '../../src/domain/geo/wrapLongitude';
 import {projectPosition} from '../../src/domain/map/mercator';
-import {wrapLongitude} from '../../src/domain/map/wrapLongitude';
 
 /** A ring or a line, projected at zoom 0. */
 export interface Shape {

@@ -4,6 +4,7 @@ import type {Scenario} from './scenarioSchema';
 
 const CLOCK_INTERVAL_MS = 250;
 const LOCATION_TIMEOUT_MS = 2000;
+const APPROXIMATE_ACCURACY_M = 3000;
 const EXPIRED_FIX_AGE_MS = 45 * MS_PER_MINUTE;
 const LOCATION_PROMPT_KEY = 'hasPromptedForLocation';
 const CALENDAR_RESULTS = {granted: 'added', denied: 'denied', missing: 'noCalendar'} as const;
@@ -55,7 +56,9 @@ function configureLocation({location}: FakePhone, scenario: Scenario): void {
     return requestPermission();
   };
 
-  if (scenario.location === 'expired') {
+  if (scenario.location === 'approximate') {
+    location.accuracyM = APPROXIMATE_ACCURACY_M;
+  } else if (scenario.location === 'expired') {
     location.fixAgeMs = EXPIRED_FIX_AGE_MS;
   } else if (scenario.location === 'pending') {
     location.getFix = () => new Promise(() => {});
@@ -64,18 +67,25 @@ function configureLocation({location}: FakePhone, scenario: Scenario): void {
   }
 }
 
+function configureNotifier({notifier}: FakePhone, scenario: Scenario): void {
+  notifier.hasPermission = scenario.notifications !== 'denied';
+  notifier.allowsExactAlarms = scenario.notifications !== 'inexact';
+  if (scenario.notifications === 'failing') {
+    notifier.scheduleWeekly = ({id}) => Promise.reject(new Error(`Cannot schedule notification "${id}"`));
+  }
+}
+
 /** Returns the fake phone in the state that scenario describes, driven by the browser's clock and settings. */
 export function createPreviewPhone(scenario: Scenario): FakePhone {
   const phone = createFakePhone(scenario.now);
   phone.device.regionalSettings.timezone = scenario.timezone;
   phone.device.regionalSettings.usesMetricSystem = scenario.units === 'metric';
-  phone.notifier.hasPermission = scenario.notifications !== 'denied';
-  phone.notifier.allowsExactAlarms = scenario.notifications !== 'inexact';
   phone.calendar.result = CALENDAR_RESULTS[scenario.calendar];
 
   connectClock(phone);
   connectColorScheme(phone);
   connectNetwork(phone, scenario);
   configureLocation(phone, scenario);
+  configureNotifier(phone, scenario);
   return phone;
 }

@@ -27,7 +27,7 @@ export async function createPreviewServices(phone: FakePhone, scenario: Scenario
     ...phone,
     datasetHost: createDatasetHost(phone, scenario),
     diagnostics: noOpDiagnostics,
-    storage: await openPreviewStorage(),
+    storage: await openPreviewStorage(scenario.storage === 'full'),
     computeSha256,
     DatePicker: PreviewDatePicker,
     MapSurface: scenario.map === 'available' ? PreviewMapSurface : undefined,

@@ -1,16 +1,18 @@
 import {clear, entries, setMany} from 'idb-keyval';
+import {z} from 'zod';
 import {DATASET_STATE_STORE, USER_STORE} from '../../src/storage/storageKeys';
 import {createMemoryStorage, type MemoryStorage, type StoreEntries} from '../fakes/createMemoryStorage';
 
 function loadUserEntries(): StoreEntries {
-  return new Map(JSON.parse(localStorage.getItem(USER_STORE.id) ?? '[]') as [string, string][]);
+  const entriesSchema = z.array(z.tuple([z.string(), z.string()]));
+  return new Map(entriesSchema.parse(JSON.parse(localStorage.getItem(USER_STORE.id) ?? '[]')));
 }
 
 /**
  * Returns memory storage that survives a reload. The dataset is too large for localStorage and goes to IndexedDB.
  * The user store goes to localStorage, whose writes are synchronous, so a reload straight after a change keeps it.
  */
-export async function openPreviewStorage(): Promise<MemoryStorage> {
+export async function openPreviewStorage(isFull: boolean): Promise<MemoryStorage> {
   const userEntries = loadUserEntries();
   const storage = createMemoryStorage(
     new Map([...(await entries<string, StoreEntries>()), [USER_STORE.id, userEntries]]),
@@ -23,6 +25,9 @@ export async function openPreviewStorage(): Promise<MemoryStorage> {
   };
 
   storage.beforeWrite = storeId => {
+    if (isFull) {
+      throw new Error(`No space left for store "${storeId}"`);
+    }
     if (storeId === USER_STORE.id) {
       queueMicrotask(() => localStorage.setItem(USER_STORE.id, JSON.stringify([...userEntries])));
       return;

@@ -22,11 +22,12 @@ export const scenarioSchema = z.object({
   now: instantSchema.default(() => Date.now()),
   timezone: z.string().default('Asia/Manila'),
   units: z.enum(['metric', 'imperial']).default('metric'),
-  location: z.enum(['granted', 'denied', 'timeout', 'pending', 'expired']).default('granted'),
-  notifications: z.enum(['granted', 'denied', 'inexact']).default('granted'),
+  location: z.enum(['granted', 'denied', 'timeout', 'pending', 'expired', 'approximate']).default('granted'),
+  notifications: z.enum(['granted', 'denied', 'inexact', 'failing']).default('granted'),
   calendar: z.enum(['granted', 'denied', 'missing']).default('granted'),
   network: z.enum(['online', 'offline']).default('online'),
   dataset: datasetVariantSchema.default('current'),
+  storage: z.enum(['available', 'full']).default('available'),
   map: z.enum(['available', 'missing']).default('available'),
 });
 

@@ -2,13 +2,14 @@ import {COLORS} from './colors';
 
 const SURFACES = ['background', 'surface', 'surfaceVariant', 'accentBackground'];
 
-const pairWith = (foreground: string, backgrounds: string[]) => backgrounds.map(background => [foreground, background]);
+const createPairs = (foreground: string, backgrounds: string[]) =>
+  backgrounds.map(background => [foreground, background]);
 
 const TEXT_PAIRS = [
-  ...pairWith('text', [...SURFACES, 'selection']),
-  ...pairWith('textSecondary', SURFACES),
-  ...pairWith('accentText', SURFACES),
-  ...pairWith('danger', ['background', 'surface']),
+  ...createPairs('text', [...SURFACES, 'selection']),
+  ...createPairs('textSecondary', SURFACES),
+  ...createPairs('accentText', SURFACES),
+  ...createPairs('danger', ['background', 'surface']),
   ['onAccent', 'accent'],
   ['onHero', 'heroBackground'],
   ['onHeroSecondary', 'heroBackground'],
@@ -17,11 +18,11 @@ const TEXT_PAIRS = [
 ];
 
 const GRAPHIC_PAIRS = [
-  ...pairWith('outline', SURFACES),
-  ...pairWith('accentOutline', ['background', 'surface']),
-  ...pairWith('favoriteIcon', ['background', 'surface']),
-  ...pairWith('selection', ['surface', 'surfaceVariant']),
-  ...pairWith('switchThumb', ['switchTrack', 'outline']),
+  ...createPairs('outline', SURFACES),
+  ...createPairs('accentOutline', ['background', 'surface']),
+  ...createPairs('favoriteIcon', ['background', 'surface']),
+  ...createPairs('selection', ['surface', 'surfaceVariant']),
+  ...createPairs('switchThumb', ['switchTrack', 'outline']),
   ['switchTrack', 'background'],
   ['favoriteIconOnHero', 'heroBackground'],
   ['accent', 'heroBackground'],

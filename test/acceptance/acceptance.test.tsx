@@ -41,11 +41,14 @@ describe('acceptance checks', () => {
   it('2: Find nearby lists up to 20 locales within 50 km, nearest first', async () => {
     const distancesKm = [60, 44, 42, 40, 38, 36, 34, 32, 30, 28, 26, 24, 2, 4, 6, 8, 10, 12, 14, 16, 18, 20, 22];
     const locales = distancesKm.map(km => createLocale({id: String(km), ...moveNorth(QUEZON_CITY, km)}));
-    await renderApp(createTestServices({locales}));
+    const {location} = await renderApp(createTestServices({locales}));
 
     await pressButton('Find nearby');
 
     expect(listLocaleIds().join(' ')).toBe('2 4 6 8 10 12 14 16 18 20 22 24 26 28 30 32 34 36 38 40');
+    location.position = moveNorth(QUEZON_CITY, 91);
+    await pressButton('Update my location');
+    expect(listLocaleIds().join(' ')).toBe('60 44 42');
   });
 
   it('3: with location denied, Nearby shows the explainer and city search, and no distances', async () => {
@@ -128,7 +131,6 @@ describe('acceptance checks', () => {
 
   it('8: with Google Maps chosen but not installed, Directions opens web directions to the locale', async () => {
     const {externalApps} = await renderApp();
-    externalApps.supportedSchemes = ['https:', 'maps:'];
     await openTab('Settings');
     await pressButton(/^Navigation app/);
     await selectOption('Google Maps');

@@ -77,6 +77,23 @@ test('keeps the selected pin above the map card', async ({app, page}) => {
   await expect.poll(() => pin.evaluate(element => element.getBoundingClientRect().bottom)).toBeLessThan(cardBox.y);
 });
 
+test('shows Undo above the sheet of locales at one coordinate', async ({app, page}) => {
+  await app.installApp();
+  await app.enterSearch('Winnipeg');
+  await app.pressButton(/^Winnipeg, .* locales$/);
+  await page
+    .getByTestId(/^map-pin-/)
+    .last()
+    .dispatchEvent('click');
+  const star = page.getByRole('checkbox', {name: 'Favorite Prairie Gate'});
+  await star.click();
+  await star.click();
+
+  await app.pressButton('Undo');
+
+  await expect(star).toBeChecked();
+});
+
 test('makes no request to another host', async ({app, page, baseURL}) => {
   const origins = new Set();
   page.on('request', request => origins.add(new URL(request.url()).origin));

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {renderApp, restartApp} from '../support/renderApp';
+import {renderApp, restartApp, resumeAppAt} from '../support/renderApp';
 import {
   askAssistant,
   findNearby,
@@ -40,6 +40,14 @@ describe('Assistant with a position', () => {
     await askAssistant('nearest locale');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringContaining('Mabini'));
+  });
+
+  it('updates a reply once its service has started', async () => {
+    await askAssistant('next service');
+
+    await resumeAppAt(services, '2027-01-06T20:00+08:00');
+
+    expect(screen.getByTestId('assistant-reply')).toHaveTextContent(/^The next service .* Luna.* tomorrow at 5:45 AM/);
   });
 
   it('ignores a blank question', async () => {

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {QUEZON_CITY} from '../fixtures/datasetFixtures';
 import {SAKURA} from '../fixtures/testLocales';
-import {renderApp, resumeAt, runAndSettle, tickClockTo} from '../support/renderApp';
+import {renderApp, resumeAppAt, runAndSettle, tickClockTo} from '../support/renderApp';
 import {findNearby, listLocaleIds, pressButton} from '../support/userActions';
 
 const TOKYO = {lat: SAKURA.lat, lon: SAKURA.lon};
@@ -75,7 +75,7 @@ describe('location on Nearby', () => {
     const services = await findNearbyWith();
     services.location.permission = 'undetermined';
 
-    await resumeAt(services, '2027-01-06T18:00+08:00');
+    await resumeAppAt(services, '2027-01-06T18:00+08:00');
 
     expect(screen.getByText('Find a locale near you')).toBeOnTheScreen();
   });
@@ -84,7 +84,7 @@ describe('location on Nearby', () => {
     const services = await findNearbyWith();
     services.location.position = TOKYO;
 
-    await resumeAt(services, '2027-01-06T17:26+08:00');
+    await resumeAppAt(services, '2027-01-06T17:26+08:00');
 
     expect(listLocaleIds()).toEqual(['sakura']);
   });
@@ -93,7 +93,7 @@ describe('location on Nearby', () => {
     const services = await findNearbyWith();
     services.location.getFix = waitIndefinitely;
 
-    await resumeAt(services, '2027-01-06T17:26+08:00');
+    await resumeAppAt(services, '2027-01-06T17:26+08:00');
 
     expect(listLocaleIds()).toEqual([]);
   });
@@ -105,6 +105,15 @@ describe('location on Nearby', () => {
     await tickClockTo(services, '2027-01-06T17:24+08:00');
 
     expect(listLocaleIds()).toEqual(['sakura']);
+  });
+
+  it('keeps a current position when its renewal gets no fix', async () => {
+    const services = await findNearbyWith();
+    services.location.position = undefined;
+
+    await tickClockTo(services, '2027-01-06T17:24+08:00');
+
+    expect(listLocaleIds()).toHaveLength(3);
   });
 
   it('labels a last known position with its age', async () => {

@@ -61,6 +61,18 @@ describe('Map camera', () => {
     expect(getSurfaceProps().userPosition).toEqual(QUEZON_CITY);
   });
 
+  it('moves again when the same place is chosen a second time', async () => {
+    await renderMap();
+    await searchFromMap('japan');
+    await pressButton('Japan, 1 locale');
+    await pressButton('Locate me');
+    await searchFromMap('japan');
+
+    await pressButton('Japan, 1 locale');
+
+    expect(listIdsInView()).toEqual(['sakura']);
+  });
+
   it.each([
     ['denied permission', {promptResult: 'denied'}, 'Location is turned off for Dalo. Open Settings'],
     ['no fix', {position: undefined}, 'Couldn’t find your location. Retry'],

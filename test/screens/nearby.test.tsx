@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createLocale, createSchedule} from '../fixtures/datasetFixtures';
 import {createTestServices} from '../support/createTestServices';
-import {renderApp, resumeAt, runAndSettle, tickClockTo} from '../support/renderApp';
+import {renderApp, resumeAppAt, runAndSettle, tickClockTo} from '../support/renderApp';
 import {
   enterText,
   findNearby,
@@ -125,7 +125,7 @@ describe('Nearby over time', () => {
     const services = createTestServices({locales: [createLocale({schedules})], now: '2027-01-07T18:00+08:00'});
     await renderNearbyList(services);
 
-    await resumeAt(services, '2027-01-08T08:00+08:00');
+    await resumeAppAt(services, '2027-01-08T08:00+08:00');
 
     expect(getLocaleRow('mabini')).toHaveAccessibleName(/Sun 10:00 AM/);
   });

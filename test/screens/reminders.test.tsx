@@ -78,14 +78,14 @@ describe('Reminders list', () => {
   });
 
   it('pauses a reminder with its switch', async () => {
-    await toggleSwitch('Reminder for Mabini');
+    await toggleSwitch('Reminder for Mabini, Wednesday, 7:30 PM');
 
     expect(getLocaleRow('mabini')).toHaveTextContent(/Paused/);
     expect(listFireTimes()).toEqual([]);
   });
 
   it('schedules a deleted reminder again on Undo', async () => {
-    await pressSwipeDelete('reminder for Mabini');
+    await pressSwipeDelete('reminder for Mabini, Wednesday, 7:30 PM');
     expect(listFireTimes()).toEqual([]);
 
     await pressButton('Undo');
@@ -130,6 +130,23 @@ describe('a reminder whose service was removed', () => {
 
     expect(getLocaleRow('mabini')).toHaveAccessibleName('Mabini, Sunday, 10:00 AM, 30 min before · Filipino');
   });
+});
+
+it('moves an orphaned reminder to the closest service, and leaves the locale’s other reminder alone', async () => {
+  await addReminder(MABINI);
+  await pressButton('Reminder');
+  await selectOption(/^Sunday, 10:00 AM/);
+  await selectOption('15 min');
+  await pressButton('Save reminder');
+  const [wednesday, children, sunday] = MABINI.schedules;
+  services.datasetHost.publishLocales([{...MABINI, schedules: [wednesday, children, {...sunday, startTime: '09:30'}]}]);
+  await refreshData();
+  await openSavedList('Reminders');
+
+  await pressButton(/^Change/);
+  await pressButton('Save reminder');
+
+  expect(listFireTimes()).toEqual(['3 19:00', '0 09:15']);
 });
 
 it('opens Locale Detail when a notification is tapped', async () => {

@@ -2,6 +2,7 @@ import {Pressable, TextInput, View} from 'react-native';
 import {createFakePhone} from '../../dev/fakes/createFakePhone';
 import {createMemoryStorage} from '../../dev/fakes/createMemoryStorage';
 import {FixedSafeAreaProvider} from '../../dev/fakes/FixedSafeAreaProvider';
+import {findOverlappingPins} from '../../src/domain/map/findOverlappingPins';
 import type {DatePickerProps} from '../../src/services/DatePickerProps';
 import type {MapSurfaceProps} from '../../src/services/MapSurfaceProps';
 import {TEST_LOCALES, TEST_NOW} from '../fixtures/testLocales';
@@ -10,16 +11,15 @@ import {computeSha256, createFakeDatasetHost} from './createFakeDatasetHost';
 /** Exposes its props on one view, and reports the pins that share a coordinate together. */
 function TestMapSurface(props: MapSurfaceProps) {
   const {pins, getPinLabel, onPinsPress} = props;
-  const findPinsAt = ({lat, lon}) => pins.flatMap((pin, index) => (pin.lat === lat && pin.lon === lon ? [index] : []));
 
   return (
     <View testID="map-surface" {...props}>
-      {pins.map((pin, index) => (
+      {pins.map((_, index) => (
         <Pressable
           key={index}
           role="button"
           aria-label={`Pin ${getPinLabel(index)}`}
-          onPress={() => onPinsPress(findPinsAt(pin))}
+          onPress={() => onPinsPress(findOverlappingPins(pins, index))}
         />
       ))}
     </View>

@@ -41,7 +41,7 @@ export function restartApp(services: TestServices) {
   return renderFreshInstall(services);
 }
 
-export function resumeAt({device}: TestServices, now: string) {
+export function resumeAppAt({device}: TestServices, now: string) {
   device.nowMs = Date.parse(now);
   return runAndSettle(device.emitForeground);
 }

@@ -1,5 +1,5 @@
-import {readFileSync} from 'node:fs';
 import {XMLParser} from 'fast-xml-parser';
+import {readFileSync} from 'node:fs';
 import {z} from 'zod';
 
 /** Measurements of logo.svg, in the units of its view box. */

@@ -1,5 +1,5 @@
-import path from 'node:path';
 import {XMLValidator} from 'fast-xml-parser';
+import path from 'node:path';
 import type {CheckContext} from './CheckContext';
 import {ANDROID_MAIN_PATH, findCaptures, listFiles, readText} from './projectFiles';
 

@@ -1,5 +1,5 @@
-import path from 'node:path';
 import type {SgNode} from '@ast-grep/napi';
+import path from 'node:path';
 import type {CheckContext} from './CheckContext';
 import {parseSource} from './parseSource';
 import {ANDROID_MAIN_PATH, findCaptures, listFiles} from './projectFiles';

@@ -1,18 +1,16 @@
 import styled from 'styled-components/native';
-import type {ColorName} from '../../theme/colors';
 import {RADII, SIZES} from '../../theme/metrics';
 import {ThemedText} from './ThemedText';
 import {Touchable, type TouchableProps} from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
-  color?: ColorName;
 }
 
-export function TextButton({label, color = 'accentText', ...touchableProps}: Props) {
+export function TextButton({label, ...touchableProps}: Props) {
   return (
     <Container aria-label={label} {...touchableProps}>
-      <ThemedText variant="label" color={color} weight="bold">
+      <ThemedText variant="label" color="accentText" weight="bold">
         {label}
       </ThemedText>
     </Container>

@@ -4,10 +4,10 @@ import {useAnimatedNumber} from '../../hooks/animation/useAnimatedNumber';
 import {SIZES} from '../../theme/metrics';
 import {Touchable} from './Touchable';
 
-const TRACK_WIDTH = 48;
-const TRACK_PADDING = 3;
-const THUMB_SIZE = 22;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+const TRACK_WIDTH_DP = 48;
+const TRACK_PADDING_DP = 3;
+const THUMB_SIZE_DP = 22;
+const THUMB_TRAVEL_DP = TRACK_WIDTH_DP - THUMB_SIZE_DP - 2 * TRACK_PADDING_DP;
 
 interface Props {
   /** Read by screen readers. */
@@ -18,7 +18,7 @@ interface Props {
 
 /** React Native's Switch is smaller than the minimum touch target, and hitSlop does not extend a native control. */
 export function ThemedSwitch({label, value, onChange}: Props) {
-  const translateX = useAnimatedNumber(value ? THUMB_TRAVEL : 0);
+  const translateX = useAnimatedNumber(value ? THUMB_TRAVEL_DP : 0);
 
   return (
     <Target role="switch" aria-label={label} aria-checked={value} onPress={() => onChange(!value)}>
@@ -37,15 +37,15 @@ const Target = styled(Touchable)`
 `;
 
 const Track = styled.View<{$isOn: boolean}>`
-  width: ${TRACK_WIDTH}px;
-  padding: ${TRACK_PADDING}px;
-  border-radius: ${THUMB_SIZE}px;
+  width: ${TRACK_WIDTH_DP}px;
+  padding: ${TRACK_PADDING_DP}px;
+  border-radius: ${THUMB_SIZE_DP}px;
   background-color: ${({theme, $isOn}) => ($isOn ? theme.colors.switchTrack : theme.colors.outline)};
 `;
 
 const Thumb = styled(Animated.View)`
-  width: ${THUMB_SIZE}px;
-  height: ${THUMB_SIZE}px;
-  border-radius: ${THUMB_SIZE / 2}px;
+  width: ${THUMB_SIZE_DP}px;
+  height: ${THUMB_SIZE_DP}px;
+  border-radius: ${THUMB_SIZE_DP / 2}px;
   background-color: ${({theme}) => theme.colors.switchThumb};
 `;

@@ -8,7 +8,7 @@ interface Props extends TextProps {
   color?: ColorName;
   /** Overrides the variant's weight. */
   weight?: FontWeight;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 // Makes text wrap inside a row instead of overflowing it.

@@ -30,7 +30,7 @@ const TOAST_CONFIG: ToastConfig = {
   themed: ({isVisible, props}: ToastConfigParams<ToastContent>) => isVisible && <ToastCard {...props} />,
 };
 
-/** Native modals cover this host, so a sheet shows its own errors inline and closes before its toast appears. */
+/** A toast appears in the host that mounted last. A native modal covers the root's host, so it needs its own. */
 export function ToastHost() {
   const {bottom} = useSafeAreaInsets();
   const duration = useReduceMotion() ? 0 : MOTION_DURATION_MS;

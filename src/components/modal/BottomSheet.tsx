@@ -9,8 +9,9 @@ import {Column, Row} from '../common/flexLayouts';
 import {IconButton} from '../common/IconButton';
 import {ThemedText} from '../common/ThemedText';
 import {ScreenFooter} from '../layout/ScreenFooter';
+import {ToastHost} from '../layout/ToastHost';
 
-const ENTRY_OFFSET = 120;
+const ENTRY_OFFSET_DP = 120;
 
 export interface SheetProps {
   isVisible: boolean;
@@ -22,12 +23,14 @@ interface Props extends SheetProps {
   title: string;
   /** Stays visible, above the keyboard, while children scroll. */
   footer?: ReactNode;
+  /** Shows toasts above this sheet, for actions that leave it open. Closing the sheet removes them. */
+  hasToastHost?: boolean;
   children: ReactNode;
 }
 
 function SheetContent({title, footer, onClose, children}: Props) {
   const {top} = useSafeAreaInsets();
-  const translateY = useAnimatedNumber(0, ENTRY_OFFSET);
+  const translateY = useAnimatedNumber(0, ENTRY_OFFSET_DP);
 
   return (
     <Scrim behavior="padding">
@@ -62,6 +65,7 @@ export function BottomSheet(props: Props) {
       onRequestClose={props.onClose}
     >
       <SheetContent {...props} />
+      {props.hasToastHost && <ToastHost />}
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
-import {formatClockParts} from '../../domain/time/formatTime';
 import {parseMinuteOfDay} from '../../domain/time/localTime';
+import {formatClockParts} from '../../domain/time/timeFormats';
 import {useAppSelector} from '../../hooks/redux/reduxHooks';
 import {ThemedText} from '../common/ThemedText';
 

@@ -3,8 +3,8 @@ import Svg, {Circle} from 'react-native-svg';
 import styled, {useTheme} from 'styled-components/native';
 import {INSETS, RADII} from '../../theme/metrics';
 
-const ARC_RADII = [170, 110];
-const ARTWORK_SIZE = 170;
+const ARC_RADII_DP = [170, 110];
+const ARTWORK_SIZE_DP = 170;
 
 interface Props {
   children: ReactNode;
@@ -17,8 +17,8 @@ export function HeroCard({children}: Props) {
   return (
     <Card>
       <Artwork aria-hidden>
-        <Svg width={ARTWORK_SIZE} height={ARTWORK_SIZE}>
-          {ARC_RADII.map(radius => (
+        <Svg width={ARTWORK_SIZE_DP} height={ARTWORK_SIZE_DP}>
+          {ARC_RADII_DP.map(radius => (
             <Circle key={radius} cx={180} cy={200} r={radius} fill={colors.accent} opacity={0.07} />
           ))}
         </Svg>

@@ -1,4 +1,4 @@
-import {formatEpochDay} from '../../domain/time/formatTime';
+import {formatEpochDay} from '../../domain/time/timeFormats';
 import {MS_PER_DAY} from '../../domain/time/timeUnits';
 import {getLocalTime} from '../../domain/time/timezoneRules';
 import {useDirectory} from '../../hooks/dataset/useDirectory';

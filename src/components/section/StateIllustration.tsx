@@ -4,14 +4,14 @@ import styled, {useTheme} from 'styled-components/native';
 import {Icon, type IconName} from '../common/Icon';
 
 /** On a shorter window the illustration shrinks, so that the next step needs no scrolling. */
-const MIN_TALL_WINDOW_HEIGHT = 740;
+const MIN_TALL_WINDOW_HEIGHT_DP = 740;
 
 interface Props {
   icon: IconName;
 }
 
 export function StateIllustration({icon}: Props) {
-  const size = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 200 : 116;
+  const size = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT_DP ? 200 : 116;
   const {colors} = useTheme();
 
   return (

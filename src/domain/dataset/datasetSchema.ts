@@ -42,7 +42,7 @@ export const localeSchema = z.object({
 
 const offsetMinSchema = z.int().min(-1440).max(1440);
 
-export const offsetTableSchema = z.object({
+const offsetTableSchema = z.object({
   /** UTC offset before the first transition, in minutes east of Greenwich. */
   initialOffsetMin: offsetMinSchema,
   /** [timestampMs, offsetMin] pairs in ascending time order. */

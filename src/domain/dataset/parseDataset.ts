@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {datasetSchema, localeSchema, type Dataset, type Locale} from './datasetSchema';
 import {forEachInBatches, yieldToEventLoop} from '../collection/forEachInBatches';
+import {datasetSchema, localeSchema, type Dataset, type Locale} from './datasetSchema';
 
 /** Validates everything except the locales, which are too many for one synchronous step. */
 const envelopeSchema = datasetSchema.extend({locales: z.array(z.unknown()).min(1)});

@@ -1,7 +1,7 @@
+import {getMedianPosition} from '../geo/getMedianPosition';
 import type {Position} from '../geo/Position';
+import {wrapLongitude} from '../geo/wrapLongitude';
 import {containsPosition} from './containsPosition';
-import {getMedianPosition} from './getMedianPosition';
-import {wrapLongitude} from './wrapLongitude';
 
 /** Returns the west edge, in whole degrees, of the range of lonSpan degrees that contains the most positions. */
 function findDensestRangeWest(positions: readonly Position[], lonSpan: number): number {

@@ -1,7 +1,6 @@
+import {KM_PER_LATITUDE_DEGREE} from '../geo/getDistanceKm';
 import type {Bounds, Position} from '../geo/Position';
-import {wrapLongitude} from './wrapLongitude';
-
-const KM_PER_LATITUDE_DEGREE = 111.195;
+import {wrapLongitude} from '../geo/wrapLongitude';
 
 /** Returns the bounds of a circle of radiusKm around center. */
 export function getBoundsAround(center: Position, radiusKm: number): Bounds {

@@ -1,6 +1,6 @@
+import {getEnclosingBounds} from '../geo/getEnclosingBounds';
 import type {Position} from '../geo/Position';
 import {getCameraForBounds} from './getCameraForBounds';
-import {getEnclosingBounds} from './getEnclosingBounds';
 
 /** 256 x 512 dp inside the padding. */
 const VIEWPORT = {width: 336, height: 592};

@@ -1,7 +1,7 @@
 import type {Position} from '../geo/Position';
+import {wrapLongitude} from '../geo/wrapLongitude';
 import type {Camera, Viewport} from './Camera';
 import {projectPosition, unprojectPoint} from './mercator';
-import {wrapLongitude} from './wrapLongitude';
 
 /**
  * Minimum distances from a pin's tip to the viewport's edges.

@@ -1,9 +1,9 @@
+import {getEnclosingBounds} from '../geo/getEnclosingBounds';
+import {getMedianPosition} from '../geo/getMedianPosition';
 import type {Position} from '../geo/Position';
 import type {Camera, Viewport} from './Camera';
 import {findOverlappingPins} from './findOverlappingPins';
-import {getEnclosingBounds} from './getEnclosingBounds';
 import {getFittingZoom} from './getFittingZoom';
-import {getMedianPosition} from './getMedianPosition';
 import {getProjectedCenter} from './mercator';
 
 /** The phone's clustering library splits no cluster while the view is 40 degrees wide or more. */

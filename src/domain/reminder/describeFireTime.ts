@@ -1,12 +1,12 @@
 import {describeOccurrence} from '../schedule/describeOccurrence';
 import {getWeekdayName} from '../schedule/scheduleLabels';
 import {joinDefined} from '../text/joinDefined';
-import {formatClockTime} from '../time/formatTime';
 import type {TimeContext} from '../time/TimeContext';
+import {formatClockTime} from '../time/timeFormats';
 import {getFireTime} from './getFireTime';
 import type {ReminderTarget} from './reminderRules';
 
-/** Words when a reminder rings each week, and when it rings next, with the phone's time where that differs. */
+/** Formats when a reminder rings each week, and when it rings next, with the phone's time where that differs. */
 export function describeFireTime(target: ReminderTarget, leadMinutes: number, context: TimeContext) {
   const {dayOfWeek, minuteOfDay, timezone, firstFireMs} = getFireTime(
     target,

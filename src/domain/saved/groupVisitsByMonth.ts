@@ -1,5 +1,5 @@
 import {groupItems} from '../collection/groupItems';
-import {formatCalendarDate} from '../time/formatTime';
+import {formatCalendarDate} from '../time/timeFormats';
 import type {Visit} from './savedRecords';
 
 /** Returns one group per month, titled for example "January 2027", keeping the order of visits. */

@@ -1,6 +1,6 @@
-import {formatClockTime} from '../time/formatTime';
 import {getDayOfWeek, type LocalTime} from '../time/localTime';
 import type {TimeContext} from '../time/TimeContext';
+import {formatClockTime} from '../time/timeFormats';
 import {DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE} from '../time/timeUnits';
 import {getLocalTime} from '../time/timezoneRules';
 import {
@@ -65,7 +65,7 @@ function formatCountdown(remainingMs: number, daysAhead: number, labels: Schedul
   return labels.formatHourCountdown(hourCount, minuteCount < MINUTES_PER_DAY ? minuteCount % MINUTES_PER_HOUR : 0);
 }
 
-/** Words an instant that is later than context.nowMs. */
+/** Formats an instant that is later than context.nowMs. */
 export function describeOccurrence(
   {startMs, timezone}: ZonedInstant,
   context: TimeContext,

@@ -1,5 +1,5 @@
-import type {Locale, ServiceSchedule} from '../dataset/datasetSchema';
 import {forEachInBatches} from '../collection/forEachInBatches';
+import type {Locale, ServiceSchedule} from '../dataset/datasetSchema';
 import type {LocaleDirectory} from '../dataset/LocaleDirectory';
 import {createSchedulePredicate} from './findNextService';
 import type {ServiceFilter} from './serviceFilter';
@@ -40,12 +40,17 @@ export async function buildScheduleIndex(locales: readonly Locale[]): Promise<Sc
   return [...groupsByTimezone].map(([timezone, groups]) => ({timezone, groups: [...groups.values()]}));
 }
 
+/** Returns the part of the schedule index whose upcoming services match filter. */
+export function filterScheduleIndex(directory: LocaleDirectory, filter: ServiceFilter, nowMs: number): ScheduleIndex {
+  return directory.getScheduleIndex().map(({timezone, groups}) => {
+    const isMatch = createSchedulePredicate(filter, timezone, nowMs, directory.timezoneRules);
+    return {timezone, groups: groups.filter(group => isMatch(group.schedule))};
+  });
+}
+
 /** Returns the indexes of the locales that have an upcoming service that matches filter. */
 export function findMatchingIndexes(directory: LocaleDirectory, filter: ServiceFilter, nowMs: number): Set<number> {
-  const indexLists = directory.getScheduleIndex().flatMap(({timezone, groups}) => {
-    const isMatch = createSchedulePredicate(filter, timezone, nowMs, directory.timezoneRules);
-    return groups.filter(group => isMatch(group.schedule)).map(group => group.localeIndexes);
-  });
-  // concat copies whole arrays, where flat visits each element.
-  return new Set(new Array<number>().concat(...indexLists));
+  const matchingGroups = filterScheduleIndex(directory, filter, nowMs).flatMap(({groups}) => groups);
+  // concat copies whole arrays, where flatMap visits each element.
+  return new Set(new Array<number>().concat(...matchingGroups.map(group => group.localeIndexes)));
 }

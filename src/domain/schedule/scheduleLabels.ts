@@ -1,4 +1,3 @@
-import type {ServiceSchedule} from '../dataset/datasetSchema';
 import {MS_PER_DAY} from '../time/timeUnits';
 
 /** A language in which the app words text. Only the assistant uses Filipino. */
@@ -14,7 +13,6 @@ export interface ScheduleLabels {
   children: string;
   noSchedule: string;
   childrenOnly: string;
-  serviceTypes: Record<ServiceSchedule['type'], string>;
   /** Display names of the dataset's language labels, where they differ. */
   languageNames: ReadonlyMap<string, string>;
   formatDeviceTime(time: string): string;
@@ -38,7 +36,6 @@ export const SCHEDULE_LABELS: Record<LanguageCode, ScheduleLabels> = {
     children: 'Children',
     noSchedule: 'No schedule listed',
     childrenOnly: 'Only children’s services listed',
-    serviceTypes: {midweek: 'Midweek', weekend: 'Weekend', special: 'Special'},
     languageNames: new Map([['Unspecified', 'Language not listed']]),
     formatDeviceTime: time => `(${time} your time)`,
     formatDayCountdown: dayCount => `in ${dayCount} days`,
@@ -53,7 +50,6 @@ export const SCHEDULE_LABELS: Record<LanguageCode, ScheduleLabels> = {
     children: 'PNK',
     noSchedule: 'Walang nakalistang iskedyul',
     childrenOnly: 'PNK lamang ang nakalista',
-    serviceTypes: {midweek: 'Midweek', weekend: 'Weekend', special: 'Tanging pagtitipon'},
     languageNames: new Map([
       ['English', 'Ingles'],
       ['French', 'Pranses'],

@@ -1,10 +1,11 @@
-import type {Dataset, Locale} from '../dataset/datasetSchema';
 import {forEachInBatches, yieldToEventLoop} from '../collection/forEachInBatches';
 import {findLargestGroup, groupItems, type Group} from '../collection/groupItems';
+import type {Dataset, Locale} from '../dataset/datasetSchema';
+import {getEnclosingBounds} from '../geo/getEnclosingBounds';
 import {groupLocalesByCity, type PlaceMember} from './groupLocalesByCity';
 import type {Place, PlaceKind} from './Place';
 import {listPlaceAliases} from './placeAliases';
-import {findCenter, getBounds, removeOutliers} from './placeGeometry';
+import {findCenter, removeOutliers} from './placeGeometry';
 import {getBaseKey} from './searchKeys';
 
 const MEMBER_BATCH_SIZE = 300;
@@ -35,7 +36,9 @@ function createEntry(kind: PlaceKind, members: Group<PlaceMember>, countryNames:
   const [name] = findLargestGroup(spellings, spelling => spelling);
   const center = findCenter(locales);
   // The dataset builder rejects a pin outside its country, so a country has no outliers.
-  const bounds = getBounds(kind === 'country' ? locales : removeOutliers(locales, center, MIN_RADIUS_KM[kind]), center);
+  const bounds = getEnclosingBounds(
+    kind === 'country' ? locales : removeOutliers(locales, center, MIN_RADIUS_KM[kind]),
+  );
   const region = kind === 'city' ? firstLocale.region : undefined;
 
   return {

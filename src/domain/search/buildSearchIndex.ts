@@ -1,5 +1,5 @@
-import type {Dataset} from '../dataset/datasetSchema';
 import {forEachInBatches, yieldToEventLoop} from '../collection/forEachInBatches';
+import type {Dataset} from '../dataset/datasetSchema';
 import {buildNameIndex, type NameIndex} from './buildNameIndex';
 import {buildPlaces} from './buildPlaces';
 import type {Place} from './Place';

@@ -1,7 +1,7 @@
-import type {Locale} from '../dataset/datasetSchema';
 import {forEachInBatches} from '../collection/forEachInBatches';
-import {getDistanceKm} from '../geo/getDistanceKm';
 import {groupItems, type Group} from '../collection/groupItems';
+import type {Locale} from '../dataset/datasetSchema';
+import {getDistanceKm} from '../geo/getDistanceKm';
 import {isWithinEditDistance} from './isWithinEditDistance';
 
 const BATCH_SIZE = 10;

@@ -1,12 +1,11 @@
+import {sortByNumber} from '../collection/sortByNumber';
 import type {LocaleDirectory} from '../dataset/LocaleDirectory';
-import {getDistanceKm} from '../geo/getDistanceKm';
+import {getDistanceKm, KM_PER_LATITUDE_DEGREE} from '../geo/getDistanceKm';
 import type {Position} from '../geo/Position';
 import type {Place} from './Place';
-import {sortByNumber} from '../collection/sortByNumber';
 
 const NEARBY_CITY_COUNT = 3;
 const NEARBY_CITY_RADIUS_KM = 150;
-const KM_PER_LATITUDE_DEGREE = 111;
 const POPULAR_CITY_COUNT = 2;
 const POPULAR_PLACE_COUNT = 6;
 

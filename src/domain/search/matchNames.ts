@@ -1,5 +1,5 @@
 import {listPostings, NAME_PART, NAME_PART_COUNT, type NameIndex} from './buildNameIndex';
-import {findEqualKeys, findKeysByPrefix, listCorrections} from './findKeys';
+import {findEqualKeys, findKeysByPrefix, listCorrections} from './keyLookups';
 import {listSpellingKeys} from './searchKeys';
 import type {Token} from './tokenizeText';
 

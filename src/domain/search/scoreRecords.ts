@@ -63,6 +63,11 @@ function scoreTokens(index: SearchIndex, tokens: readonly Token[], allowsTypo: b
 
 /** Scores every locale and place that matches tokens. The integer part of a score is its MATCH_TIER. */
 export function scoreRecords(index: SearchIndex, tokens: readonly Token[]): RecordScores {
+  // One letter starts the name of some place around most locales, so it matches names only.
+  if (joinTerms(tokens).length === 1) {
+    return matchNames(index.names, tokens, false);
+  }
+
   const baseTokens = removeDesignators(tokens);
   const baseKey = joinTerms(baseTokens);
   const allowsTypo = ![...getWorldPlaceNames().keys()].some(key => key.startsWith(baseKey));

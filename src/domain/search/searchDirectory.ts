@@ -1,3 +1,4 @@
+import {sortByNumber} from '../collection/sortByNumber';
 import type {Locale} from '../dataset/datasetSchema';
 import type {LocaleDirectory} from '../dataset/LocaleDirectory';
 import {findNearestIndexes} from '../geo/findNearestIndexes';
@@ -7,7 +8,6 @@ import {getIndexedPlace, type SearchIndex} from './buildSearchIndex';
 import {MATCH_TIER} from './matchNames';
 import type {Place} from './Place';
 import {scoreRecords} from './scoreRecords';
-import {sortByNumber} from '../collection/sortByNumber';
 import {tokenizeText} from './tokenizeText';
 
 const MAX_PLACE_COUNT = 5;
@@ -26,7 +26,7 @@ export interface SearchResults {
 type TieGroups = Map<number, number[]>;
 
 /** Returns up to maxCount items, best score first. selectItems orders the records that share a score. */
-function selectBest<Item>(
+function selectBestItems<Item>(
   groups: TieGroups,
   maxCount: number,
   selectItems: (recordIndexes: number[], count: number) => Item[],
@@ -73,11 +73,11 @@ export function searchDirectory(
   // Places are listed above locales, where a one-typo place would displace a name that was typed correctly.
   const hasNameMatch = Math.min(...localeGroups.keys(), ...placeGroups.keys()) <= MATCH_TIER.prefix;
   const listedPlaceGroups = new Map([...placeGroups].filter(([score]) => !hasNameMatch || score < MATCH_TIER.typo));
-  const localeIndexes = selectBest(localeGroups, MAX_LOCALE_COUNT, (ties, count) =>
+  const localeIndexes = selectBestItems(localeGroups, MAX_LOCALE_COUNT, (ties, count) =>
     origin ? findNearestIndexes(directory, origin, count, new Set(ties)) : ties,
   );
   return {
-    places: selectBest(listedPlaceGroups, MAX_PLACE_COUNT, ties => orderPlaces(index, ties, origin)),
+    places: selectBestItems(listedPlaceGroups, MAX_PLACE_COUNT, ties => orderPlaces(index, ties, origin)),
     locales: localeIndexes.map(localeIndex => directory.getLocale(localeIndex)),
     totalLocaleCount: [...localeGroups.values()].reduce((count, group) => count + group.length, 0),
   };

@@ -1,7 +1,7 @@
 import type {Locale} from '../dataset/datasetSchema';
 import type {ServiceOccurrence} from '../schedule/findNextService';
 import {formatLanguages} from '../schedule/formatLanguages';
-import {CONFIRM_TIMES_NOTICE, formatServiceTitle, formatServiceType} from '../schedule/formatSchedule';
+import {CONFIRM_TIMES_NOTICE, formatServiceTitle, formatServiceType} from '../schedule/scheduleFormats';
 import {MS_PER_MINUTE} from '../time/timeUnits';
 
 export function createCalendarEvent(locale: Locale, {schedule, startMs}: ServiceOccurrence) {

@@ -1,15 +1,16 @@
 import type {Locale, ServiceSchedule} from '../dataset/datasetSchema';
-import {formatLanguages} from '../schedule/formatLanguages';
-import {CONFIRM_TIMES_NOTICE, formatMissingService, formatWeeklyTime} from '../schedule/formatSchedule';
+import {
+  CONFIRM_TIMES_NOTICE,
+  formatLanguagesAndAudience,
+  formatMissingService,
+  formatWeeklyTime,
+} from '../schedule/scheduleFormats';
 import {sortSchedules} from '../schedule/weeklyOrder';
-import {SCHEDULE_LABELS} from '../schedule/scheduleLabels';
-import {joinDefined} from '../text/joinDefined';
-import {formatTimezoneName} from '../time/formatTime';
+import {formatTimezoneName} from '../time/timeFormats';
 import {getMapUrl} from './mapUrls';
 
 function formatScheduleLine(schedule: ServiceSchedule, uses24HourClock: boolean): string {
-  const audienceLabel = schedule.audience === 'children' && SCHEDULE_LABELS.en.children;
-  return joinDefined([formatWeeklyTime(schedule, uses24HourClock), formatLanguages(schedule), audienceLabel], ' · ');
+  return `${formatWeeklyTime(schedule, uses24HourClock)} · ${formatLanguagesAndAudience(schedule)}`;
 }
 
 function formatWeeklySchedule(locale: Locale, uses24HourClock: boolean): string {

@@ -5,7 +5,7 @@ import type {Position} from '../geo/Position';
 import {describeOccurrence, type OccurrenceText} from '../schedule/describeOccurrence';
 import {findNextService} from '../schedule/findNextService';
 import {formatLanguages} from '../schedule/formatLanguages';
-import {formatMissingService} from '../schedule/formatSchedule';
+import {formatMissingService} from '../schedule/scheduleFormats';
 import {SCHEDULE_LABELS, type LanguageCode} from '../schedule/scheduleLabels';
 import type {ServiceFilter} from '../schedule/serviceFilter';
 import type {TimeContext} from '../time/TimeContext';
@@ -69,9 +69,7 @@ export function summarizeLocale(locale: Locale, context: SummaryContext, options
     name: locale.name,
     area: formatLocaleArea(locale, countryName),
     distance: devicePosition && summarizeDistance(locale, devicePosition, usesMetricSystem),
-    // An assistant card outlives its filter, for example "today" once that service has started.
-    nextService:
-      summarizeNextService(locale, timeContext, options) ?? summarizeNextService(locale, timeContext, {languageCode}),
+    nextService: summarizeNextService(locale, timeContext, options),
     missingServiceText: formatMissingService(locale, languageCode),
   };
 }

@@ -1,6 +1,6 @@
 import {runWithErrorToast} from '../../components/layout/toasts';
 import type {Settings} from '../../domain/settings/settingsSchema';
-import {updateSetting} from '../../provider/redux/thunks/settingsThunks';
+import {updateSetting} from '../../provider/redux/thunks/updateSetting';
 import {useAppDispatch, useAppSelector} from '../redux/reduxHooks';
 
 /** Returns a setting and a setter that stores it. */

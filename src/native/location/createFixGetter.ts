@@ -3,18 +3,18 @@ import {Platform} from 'react-native';
 import type {LocationFix, LocationProvider} from '../../services/LocationProvider';
 import {requestFix, type FixRequest, type FixResult} from './requestFix';
 
-const MAX_FIX_AGE_MS = 60_000;
+const MAX_CACHED_FIX_AGE_MS = 60_000;
 const IOS_RETRY_COUNT = 2;
 const IOS_RETRY_DELAY_MS = 1_500;
 
-const NETWORK_REQUEST: FixRequest = {enableHighAccuracy: false, timeoutMs: 10_000, maxAgeMs: MAX_FIX_AGE_MS};
-const GPS_REQUEST: FixRequest = {enableHighAccuracy: true, timeoutMs: 45_000, maxAgeMs: MAX_FIX_AGE_MS};
+const NETWORK_REQUEST: FixRequest = {enableHighAccuracy: false, timeoutMs: 10_000, maxAgeMs: MAX_CACHED_FIX_AGE_MS};
+const GPS_REQUEST: FixRequest = {enableHighAccuracy: true, timeoutMs: 45_000, maxAgeMs: MAX_CACHED_FIX_AGE_MS};
 /** Low accuracy is 100 m on iOS, for which Core Location turns GPS on when it has no other source. */
 const IOS_REQUEST: FixRequest = {...GPS_REQUEST, enableHighAccuracy: false};
 const LAST_KNOWN_OPTIONS = {timeoutMs: 500, maxAgeMs: Number.MAX_SAFE_INTEGER};
 
 function hasNewFix(result: FixResult): boolean {
-  return result.status === 'success' && Date.now() - result.fix.timestampMs <= MAX_FIX_AGE_MS;
+  return result.status === 'success' && Date.now() - result.fix.timestampMs <= MAX_CACHED_FIX_AGE_MS;
 }
 
 function findNewestFix(results: FixResult[]): LocationFix | undefined {

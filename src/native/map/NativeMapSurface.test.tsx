@@ -1,7 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Image, Platform} from 'react-native';
-import Supercluster from 'supercluster';
 import {ThemeProvider} from 'styled-components/native';
+import Supercluster from 'supercluster';
 import {getBoundsAround} from '../../domain/map/getBoundsAround';
 import {ReduceMotionContext} from '../../provider/ReduceMotionProvider';
 import type {MapSurfaceProps} from '../../services/MapSurfaceProps';

@@ -1,8 +1,8 @@
 import type {LatLng, Region} from 'react-native-maps';
 import type {Position} from '../../domain/geo/Position';
+import {wrapLongitude} from '../../domain/geo/wrapLongitude';
 import type {Camera, Viewport} from '../../domain/map/Camera';
 import {getLongitudeSpan, getProjectedCenter, projectPosition, unprojectPoint} from '../../domain/map/mercator';
-import {wrapLongitude} from '../../domain/map/wrapLongitude';
 
 /**
  * A region is shorter than the viewport so that its width alone sets the zoom.

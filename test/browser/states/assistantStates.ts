@@ -19,7 +19,7 @@ export const ASSISTANT_STATES: ScreenState[] = [
   },
   {
     name: 'assistant-unrelated',
-    expectedText: 'nearest pharmacy',
+    expectedText: 'I can only help',
     reachState: app => app.askAssistant('nearest pharmacy'),
   },
   {
@@ -27,5 +27,11 @@ export const ASSISTANT_STATES: ScreenState[] = [
     expectedText: 'Use my location',
     query: 'location=denied',
     reachState: app => app.askAssistant('next service near me'),
+  },
+  {
+    name: 'assistant-no-fix',
+    expectedText: 'couldn’t get your location',
+    query: 'location=timeout',
+    reachState: app => app.askAssistant('nearest locale'),
   },
 ];

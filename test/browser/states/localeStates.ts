@@ -20,7 +20,11 @@ export const LOCALE_STATES: ScreenState[] = [
   {name: 'locale', expectedText: 'Manila time', isMain: true, reachState: pressOnLocaleDetail()},
   {name: 'locale-other-zone', expectedText: 'London time', reachState: openSearchResult('london')},
   {name: 'locale-long-text', expectedText: 'Manila time', isMain: true, reachState: openSearchResult('tanglaw hills')},
-  {name: 'locale-no-schedule', expectedText: 'Mark visited', reachState: openSearchResult('montalban foothills')},
+  {
+    name: 'locale-no-schedule',
+    expectedText: 'Times aren’t published',
+    reachState: openSearchResult('montalban foothills'),
+  },
   {name: 'calendar-added', expectedText: 'Added to your calendar', reachState: pressOnLocaleDetail(/^Add to calendar/)},
   {
     name: 'calendar-denied',

@@ -45,6 +45,12 @@ export const MAP_STATES: ScreenState[] = [
     query: 'location=timeout',
     reachState: app => app.pressButton('Locate me'),
   },
+  {
+    name: 'map-locating',
+    expectedText: 'Search locale',
+    query: 'location=pending',
+    reachState: app => app.pressButton('Locate me'),
+  },
   {name: 'map-missing', expectedText: 'This version has no map', query: 'map=missing'},
   {name: 'search-suggestions', expectedText: 'Near you', reachState: app => app.enterSearch('')},
   {name: 'search-results', expectedText: /^Places$/, isMain: true, reachState: app => app.enterSearch('sta rosa')},

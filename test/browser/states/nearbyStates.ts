@@ -68,4 +68,10 @@ export const NEARBY_STATES: ScreenState[] = [
       await app.selectOption('German');
     },
   },
+  {
+    name: 'nearby-approximate',
+    expectedText: 'is approximate',
+    query: 'location=approximate&units=imperial',
+    reachState: app => app.findNearby(),
+  },
 ];

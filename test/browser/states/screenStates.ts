@@ -1,4 +1,5 @@
 import {ASSISTANT_STATES} from './assistantStates';
+import {FAILURE_STATES} from './failureStates';
 import {LAUNCH_STATES} from './launchStates';
 import {LOCALE_STATES} from './localeStates';
 import {MAP_STATES} from './mapStates';
@@ -14,4 +15,5 @@ export const SCREEN_STATES = [
   ...ASSISTANT_STATES,
   ...SAVED_STATES,
   ...SETTINGS_STATES,
+  ...FAILURE_STATES,
 ];

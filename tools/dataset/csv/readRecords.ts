@@ -1,6 +1,6 @@
+import {CsvError, parse} from 'csv-parse/sync';
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {CsvError, parse} from 'csv-parse/sync';
 import {findColumn} from './matchColumns';
 import type {TableFormat} from './TableFormat';
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import type {VisitDates} from '../../../domain/saved/visitRules';
-import {formatCalendarDate} from '../../../domain/time/formatTime';
+import {formatCalendarDate} from '../../../domain/time/timeFormats';
 import {useServices} from '../../../hooks/services/useServices';
 import {ChoiceChip} from '../../common/Chip';
 import {Column, WrappingRow} from '../../common/flexLayouts';

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useAppDispatch} from '../../../hooks/redux/reduxHooks';
-import {trackEvent} from '../../../provider/redux/thunks/settingsThunks';
+import {trackEvent} from '../../../provider/redux/thunks/trackEvent';
 import {Button} from '../../common/Button';
 import {ScreenContainer} from '../../layout/ScreenContainer';
 import {EmptyState} from '../../section/EmptyState';

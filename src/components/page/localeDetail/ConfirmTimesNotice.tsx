@@ -1,4 +1,4 @@
-import {CONFIRM_TIMES_NOTICE} from '../../../domain/schedule/formatSchedule';
+import {CONFIRM_TIMES_NOTICE} from '../../../domain/schedule/scheduleFormats';
 import {useServices} from '../../../hooks/services/useServices';
 import {InsetNotice} from '../../common/Notice';
 import {runWithErrorToast} from '../../layout/toasts';

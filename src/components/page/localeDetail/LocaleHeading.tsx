@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import type {Locale} from '../../../domain/dataset/datasetSchema';
-import {formatCalendarDate} from '../../../domain/time/formatTime';
+import {formatCalendarDate} from '../../../domain/time/timeFormats';
 import {useAppSelector} from '../../../hooks/redux/reduxHooks';
 import {selectVisits} from '../../../provider/redux/slices/visitsSlice';
 import {INSETS} from '../../../theme/metrics';

@@ -2,7 +2,11 @@ import styled from 'styled-components/native';
 import {describeOccurrence} from '../../../domain/schedule/describeOccurrence';
 import type {ServiceOccurrence} from '../../../domain/schedule/findNextService';
 import {formatLanguages} from '../../../domain/schedule/formatLanguages';
-import {formatServiceType, formatWeeklyTime} from '../../../domain/schedule/formatSchedule';
+import {
+  formatLanguagesAndAudience,
+  formatServiceType,
+  formatWeeklyTime,
+} from '../../../domain/schedule/scheduleFormats';
 import {useTimeContext} from '../../../hooks/dataset/useTimeContext';
 import {IconButton} from '../../common/IconButton';
 import {ThemedText} from '../../common/ThemedText';
@@ -21,7 +25,7 @@ export function ScheduleRow({occurrence, isNext, isInCalendar, onAddToCalendar}:
   const timeContext = useTimeContext();
   const {schedule} = occurrence;
   const {deviceTime} = describeOccurrence(occurrence, timeContext);
-  const serviceName = `${formatWeeklyTime(schedule, timeContext.uses24HourClock)}, ${formatLanguages(schedule)}`;
+  const serviceName = `${formatWeeklyTime(schedule, timeContext.uses24HourClock)}, ${formatLanguagesAndAudience(schedule)}`;
 
   return (
     <ListRow $isHighlighted={isNext}>

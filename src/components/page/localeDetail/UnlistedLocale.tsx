@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import styled from 'styled-components/native';
 import type {LocaleReference} from '../../../domain/saved/savedRecords';
 import {useFindNearby} from '../../../hooks/navigation/useFindNearby';
@@ -12,7 +13,6 @@ import {ThemedText} from '../../common/ThemedText';
 import {ScreenHeader} from '../../layout/ScreenHeader';
 import {EmptyState} from '../../section/EmptyState';
 import {FavoriteButton} from '../../section/FavoriteButton';
-import {useState} from 'react';
 
 interface Props {
   localeId: string;

@@ -3,7 +3,7 @@ import type {Locale} from '../../../domain/dataset/datasetSchema';
 import {getScheduleId} from '../../../domain/dataset/getScheduleId';
 import type {ServiceOccurrence} from '../../../domain/schedule/findNextService';
 import {createCalendarEvent} from '../../../domain/share/createCalendarEvent';
-import {formatEpochDay} from '../../../domain/time/formatTime';
+import {formatEpochDay} from '../../../domain/time/timeFormats';
 import {useSheet} from '../../../hooks/modal/useSheet';
 import {useServices} from '../../../hooks/services/useServices';
 import type {CalendarWriteResult} from '../../../services/CalendarWriter';

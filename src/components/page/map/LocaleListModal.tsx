@@ -10,7 +10,7 @@ interface Props extends SheetProps {
 /** Lists the locales that share one spot. */
 export function LocaleListModal({locales, ...sheetProps}: Props) {
   return (
-    <BottomSheet title={`${locales.length} locales here`} {...sheetProps}>
+    <BottomSheet title={`${locales.length} locales here`} hasToastHost {...sheetProps}>
       {/* iOS can present the confirmation only from inside the modal that is already presented. */}
       <FavoriteRemovalProvider>
         {locales.map(locale => (

@@ -17,7 +17,7 @@ import {FavoriteButton} from '../../section/FavoriteButton';
 import {RowAccessory} from '../../section/listRowParts';
 import {NextServiceLine} from '../../section/NextServiceLine';
 
-const ENTRY_OFFSET = 80;
+const ENTRY_OFFSET_DP = 80;
 
 interface Props {
   locale: Locale;
@@ -28,7 +28,7 @@ export function SelectedLocaleCard({locale, onHeightChange}: Props) {
   const summary = useLocaleSummary(locale);
   const openLocale = useOpenLocale(locale.id);
   const openDirections = useOpenDirections(locale);
-  const translateY = useAnimatedNumber(0, ENTRY_OFFSET);
+  const translateY = useAnimatedNumber(0, ENTRY_OFFSET_DP);
 
   return (
     <Frame style={{transform: [{translateY}]}} onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>

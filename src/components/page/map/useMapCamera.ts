@@ -1,6 +1,7 @@
 import {useState} from 'react';
+import {getDistanceKm} from '../../../domain/geo/getDistanceKm';
+import {getEnclosingBounds} from '../../../domain/geo/getEnclosingBounds';
 import type {Bounds, Position} from '../../../domain/geo/Position';
-import {getEnclosingBounds} from '../../../domain/map/getEnclosingBounds';
 import {getUserViewBounds} from '../../../domain/map/getUserViewBounds';
 import type {Place} from '../../../domain/search/Place';
 import {useDirectory} from '../../../hooks/dataset/useDirectory';
@@ -11,6 +12,8 @@ import {locateDevice} from '../../../provider/redux/thunks/locationThunks';
 const OPENING_RADIUS_KM = 25;
 /** Close enough for pins to be drawn singly. */
 const LOCATE_RADIUS_KM = 1.3;
+/** A new fix that is closer than this to the one on screen does not interrupt the user with a second move. */
+const MIN_RECENTER_DISTANCE_KM = 0.5;
 
 interface CameraTarget {
   /** The value of the place parameter when this target was set. */
@@ -43,7 +46,7 @@ export function useMapCamera(pins: readonly Position[], place: Place | undefined
       setTarget({place, bounds: getUserViewBounds(directory, userPosition, LOCATE_RADIUS_KM)});
     }
     const position = await dispatch(locateDevice());
-    if (position) {
+    if (position && (!userPosition || getDistanceKm(userPosition, position) >= MIN_RECENTER_DISTANCE_KM)) {
       const bounds = getUserViewBounds(directory, position, LOCATE_RADIUS_KM);
       // A place that was chosen during the wait keeps the camera.
       setTarget(currentTarget => (currentTarget.place === place ? {place, bounds} : currentTarget));

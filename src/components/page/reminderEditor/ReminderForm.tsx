@@ -5,7 +5,7 @@ import {describeFireTime} from '../../../domain/reminder/describeFireTime';
 import {LEAD_TIME_LABELS} from '../../../domain/reminder/reminderRules';
 import {LEAD_MINUTES_OPTIONS} from '../../../domain/saved/savedRecords';
 import {sortSchedules} from '../../../domain/schedule/weeklyOrder';
-import {formatTimezoneName} from '../../../domain/time/formatTime';
+import {formatTimezoneName} from '../../../domain/time/timeFormats';
 import {useTimeContext} from '../../../hooks/dataset/useTimeContext';
 import {INSETS} from '../../../theme/metrics';
 import {Button} from '../../common/Button';

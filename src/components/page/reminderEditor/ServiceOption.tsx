@@ -2,7 +2,7 @@ import type {ServiceSchedule} from '../../../domain/dataset/datasetSchema';
 import {formatReminderState} from '../../../domain/reminder/reminderRules';
 import type {Reminder} from '../../../domain/saved/savedRecords';
 import {formatLanguages} from '../../../domain/schedule/formatLanguages';
-import {formatServiceType, formatWeeklyTime} from '../../../domain/schedule/formatSchedule';
+import {formatServiceType, formatWeeklyTime} from '../../../domain/schedule/scheduleFormats';
 import {useAppSelector} from '../../../hooks/redux/reduxHooks';
 import {RadioRow} from '../../section/RadioRow';
 

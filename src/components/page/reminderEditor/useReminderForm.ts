@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import type {Locale, ServiceSchedule} from '../../../domain/dataset/datasetSchema';
 import {getScheduleId} from '../../../domain/dataset/getScheduleId';
+import {findReplacementSchedule} from '../../../domain/reminder/findReplacementSchedule';
 import {createReminder} from '../../../domain/reminder/reminderRules';
 import type {LeadMinutes} from '../../../domain/saved/savedRecords';
 import {useSheet} from '../../../hooks/modal/useSheet';
@@ -16,7 +17,7 @@ export type SaveProblem = Exclude<SaveReminderResult, 'saved'> | 'failed';
 
 export interface ReminderFormOptions {
   locale: Locale;
-  /** Selected at first, unless another service already has a reminder. */
+  /** Selected at first, unless there is a reminder to edit or replace. */
   defaultSchedule: ServiceSchedule;
   replacedReminderId: string | undefined;
   onDone: () => void;
@@ -29,15 +30,19 @@ export function useReminderForm({locale, defaultSchedule, replacedReminderId, on
   const findReminder = (schedule: ServiceSchedule) => remindersById[getScheduleId(locale.id, schedule)];
 
   const replacedReminder = replacedReminderId === undefined ? undefined : remindersById[replacedReminderId];
-  const remindedSchedule = replacedReminder ? undefined : locale.schedules.find(findReminder);
-  const [schedule, setSchedule] = useState(remindedSchedule ?? defaultSchedule);
-  const [chosenLeadMinutes, setLeadMinutes] = useState<LeadMinutes | undefined>(replacedReminder?.leadMinutes);
+  const schedulesWithoutReminder = locale.schedules.filter(candidate => !findReminder(candidate));
+  const initialSchedule = replacedReminder
+    ? findReplacementSchedule(schedulesWithoutReminder, replacedReminder.service)
+    : locale.schedules.find(findReminder);
+  const [schedule, setSchedule] = useState(initialSchedule ?? defaultSchedule);
+  const [chosenLeadMinutes, setLeadMinutes] = useState<LeadMinutes>();
   const [isSaving, setIsSaving] = useState(false);
   const [problem, setProblem] = useState<SaveProblem>('failed');
   const {openSheet, sheetProps} = useSheet();
 
   const editedReminder = replacedReminder ?? findReminder(schedule);
-  const leadMinutes = chosenLeadMinutes ?? editedReminder?.leadMinutes ?? DEFAULT_LEAD_MINUTES;
+  const leadMinutes =
+    chosenLeadMinutes ?? (findReminder(schedule) ?? replacedReminder)?.leadMinutes ?? DEFAULT_LEAD_MINUTES;
 
   const showProblem = (newProblem: SaveProblem) => {
     setIsSaving(false);

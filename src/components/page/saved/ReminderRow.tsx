@@ -4,9 +4,8 @@ import type {Reminder} from '../../../domain/saved/savedRecords';
 import {describeOccurrence} from '../../../domain/schedule/describeOccurrence';
 import {getNextServiceOccurrence} from '../../../domain/schedule/findNextService';
 import {formatLanguages} from '../../../domain/schedule/formatLanguages';
-import {formatStartTime, formatWeeklyTime} from '../../../domain/schedule/formatSchedule';
-import {getShortWeekdayName, SCHEDULE_LABELS} from '../../../domain/schedule/scheduleLabels';
-import {joinDefined} from '../../../domain/text/joinDefined';
+import {formatLanguagesAndAudience, formatStartTime, formatWeeklyTime} from '../../../domain/schedule/scheduleFormats';
+import {getShortWeekdayName} from '../../../domain/schedule/scheduleLabels';
 import {useDirectory} from '../../../hooks/dataset/useDirectory';
 import {useTimeContext} from '../../../hooks/dataset/useTimeContext';
 import {useAppDispatch} from '../../../hooks/redux/reduxHooks';
@@ -23,7 +22,7 @@ interface Props {
   reminder: Reminder;
 }
 
-function ReminderControl({reminder: {id, localeId, localeName, enabled, status}}: Props) {
+function ReminderControl({reminder: {id, localeId, enabled, status}, serviceName}: Props & {serviceName: string}) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isLocaleListed = useDirectory().findLocaleById(localeId) !== undefined;
@@ -41,14 +40,14 @@ function ReminderControl({reminder: {id, localeId, localeName, enabled, status}}
     return (
       <TextButton
         label={label}
-        aria-label={`${label}: another service for ${localeName}`}
+        aria-label={`${label}: another service for ${serviceName}`}
         onPress={chooseAnotherService}
       />
     );
   }
   return (
     <ThemedSwitch
-      label={`Reminder for ${localeName}`}
+      label={`Reminder for ${serviceName}`}
       value={enabled}
       onChange={value => runWithErrorToast(() => dispatch(setReminderEnabled(id, value)))}
     />
@@ -63,13 +62,16 @@ export function ReminderRow({reminder}: Props) {
   const {service} = reminder;
 
   const occurrence = target && getNextServiceOccurrence(target.schedule, target.locale.timezone, nowMs, timezoneRules);
-  const stateText = target ? formatReminderState(reminder) : 'Stopped';
-  const audienceText = target?.schedule.audience === 'children' && SCHEDULE_LABELS.en.children;
+  const subtitle = target
+    ? `${formatReminderState(reminder)} · ${formatLanguagesAndAudience(target.schedule)}`
+    : `Stopped · ${formatLanguages(service)}`;
+  const weeklyTime = formatWeeklyTime(service, uses24HourClock);
+  const serviceName = `${reminder.localeName}, ${weeklyTime}`;
 
   return (
     <SwipeToDeleteRow
       key={reminder.id}
-      name={`reminder for ${reminder.localeName}`}
+      name={`reminder for ${serviceName}`}
       onDelete={() => runWithErrorToast(() => deleteReminder(reminder))}
     >
       <RecordRow
@@ -81,11 +83,11 @@ export function ReminderRow({reminder}: Props) {
             isMuted={!target || !reminder.enabled}
           />
         }
-        leadingLabel={formatWeeklyTime(service, uses24HourClock)}
+        leadingLabel={weeklyTime}
         subtitle={joinDefined([stateText, formatLanguages(target?.schedule ?? service), audienceText], ' · ')}
         note={occurrence && describeOccurrence(occurrence, timeContext).deviceTime}
         warning={target ? undefined : 'Service no longer listed'}
-        accessory={<ReminderControl reminder={reminder} />}
+        accessory={<ReminderControl reminder={reminder} serviceName={serviceName} />}
       />
     </SwipeToDeleteRow>
   );

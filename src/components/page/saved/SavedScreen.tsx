@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import styled from 'styled-components/native';
+import {formatCount} from '../../../domain/text/formatCount';
 import {useAppSelector} from '../../../hooks/redux/reduxHooks';
 import {selectRemindersByStatus} from '../../../provider/redux/slices/remindersSlice';
 import {INSETS} from '../../../theme/metrics';
@@ -7,7 +8,6 @@ import {InsetNotice} from '../../common/Notice';
 import {SegmentedControl, type Option} from '../../common/SegmentedControl';
 import {ScreenContainer} from '../../layout/ScreenContainer';
 import {ScreenHeader} from '../../layout/ScreenHeader';
-import {formatCount} from '../../../domain/text/formatCount';
 import {FavoriteList} from './FavoriteList';
 import {ReminderList} from './ReminderList';
 import {VisitList} from './VisitList';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {groupVisitsByMonth} from '../../../domain/saved/groupVisitsByMonth';
 import type {Visit} from '../../../domain/saved/savedRecords';
-import {formatCalendarDate} from '../../../domain/time/formatTime';
+import {formatCalendarDate} from '../../../domain/time/timeFormats';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux/reduxHooks';
 import {selectVisits} from '../../../provider/redux/slices/visitsSlice';
 import {deleteVisit, saveVisit} from '../../../provider/redux/thunks/visitThunks';

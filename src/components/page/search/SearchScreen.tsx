@@ -24,7 +24,8 @@ export function SearchScreen({route, navigation}: StackScreenProps<'Search'>) {
 
   const selectPlace = (place: Place) => {
     Keyboard.dismiss();
-    navigation.popTo('Main', {screen: route.params.placeTarget, params: {place}});
+    // The copy makes choosing the same place again a change, which moves the map back to it.
+    navigation.popTo('Main', {screen: route.params.placeTarget, params: {place: {...place}}});
   };
 
   const renderItem = (item: SearchItem) =>

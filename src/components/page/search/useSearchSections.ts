@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import type {Locale} from '../../../domain/dataset/datasetSchema';
 import type {LocaleDirectory} from '../../../domain/dataset/LocaleDirectory';
-import {formatNumber} from '../../../domain/text/formatNumber';
 import type {Position} from '../../../domain/geo/Position';
 import {listSuggestedPlaces} from '../../../domain/search/listSuggestedPlaces';
 import type {Place} from '../../../domain/search/Place';
 import {searchDirectory} from '../../../domain/search/searchDirectory';
+import {formatNumber} from '../../../domain/text/formatNumber';
 import {useDirectory} from '../../../hooks/dataset/useDirectory';
 import {useAppSelector} from '../../../hooks/redux/reduxHooks';
 import {selectCurrentPosition} from '../../../provider/redux/slices/locationSlice';

@@ -1,8 +1,11 @@
 import type {Locale, ServiceSchedule} from '../dataset/datasetSchema';
-import {formatClockTime} from '../time/formatTime';
 import {parseMinuteOfDay} from '../time/localTime';
+import {formatClockTime} from '../time/timeFormats';
+import {formatLanguages} from './formatLanguages';
 import {getWeekdayName, SCHEDULE_LABELS, type LanguageCode} from './scheduleLabels';
 import type {WeeklyStart} from './weeklyOrder';
+
+const SERVICE_TYPE_LABELS = {midweek: 'Midweek', weekend: 'Weekend', special: 'Special'};
 
 export const CONFIRM_TIMES_NOTICE = 'Times may change. Please confirm with the locale before attending.';
 
@@ -19,10 +22,18 @@ export function formatWeeklyTime(schedule: WeeklyStart, uses24HourClock: boolean
   return `${getWeekdayName(schedule.dayOfWeek)}, ${formatStartTime(schedule, uses24HourClock)}`;
 }
 
+function appendAudience(text: string, {audience}: ServiceSchedule): string {
+  return audience === 'children' ? `${text} · ${SCHEDULE_LABELS.en.children}` : text;
+}
+
 /** Returns for example "Midweek" or "Weekend · Children". */
-export function formatServiceType({type, audience}: ServiceSchedule): string {
-  const {serviceTypes, children} = SCHEDULE_LABELS.en;
-  return audience === 'children' ? `${serviceTypes[type]} · ${children}` : serviceTypes[type];
+export function formatServiceType(schedule: ServiceSchedule): string {
+  return appendAudience(SERVICE_TYPE_LABELS[schedule.type], schedule);
+}
+
+/** Returns for example "English" or "Filipino · Children". */
+export function formatLanguagesAndAudience(schedule: ServiceSchedule): string {
+  return appendAudience(formatLanguages(schedule), schedule);
 }
 
 /** Returns why locale has no next service. */

@@ -1,4 +1,4 @@
-import type {Bounds, Position} from '../geo/Position';
+import type {Bounds, Position} from './Position';
 
 const WORLD_BOUNDS: Bounds = {south: -90, west: -180, north: 90, east: 180};
 

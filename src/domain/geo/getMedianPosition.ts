@@ -1,4 +1,4 @@
-import type {Position} from '../geo/Position';
+import type {Position} from './Position';
 import {wrapLongitude} from './wrapLongitude';
 
 function getMedian(values: number[]): number | undefined {
