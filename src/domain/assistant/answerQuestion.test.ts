@@ -121,7 +121,7 @@ describe('answerQuestion', () => {
     ['sunday service', ['acacia 06:00', 'molave 10:00']],
     ['last service on sunday', ['molave 10:00', 'acacia 06:00']],
     ['service tonight', ['molave 18:45']],
-    ['service today or tomorrow', ['molave 18:45', 'acacia 19:30']],
+    ['service today or tomorrow', ['acacia 19:30', 'molave 18:45']],
     ['pnk', ['acacia 08:00']],
     ['locales in japan', ['sakura 10:00']],
     ['san jose', ['sj-lipa 10:00', 'sj-capas 10:00']],

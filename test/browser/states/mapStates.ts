@@ -19,9 +19,8 @@ export const MAP_STATES: ScreenState[] = [
     expectedText: 'Details',
     isMain: true,
     async reachState(app) {
-      await app.enterSearch('metro manila');
-      await app.pressButton(/^Metro Manila, Region/);
-      await app.pressButton(/^Parañaque/);
+      await app.pressButton('Locate me');
+      await app.pressButton('Malaya Heights');
     },
   },
   {name: 'map-shared-coordinate', expectedText: 'locales here', reachState: app => pressMarkerInCity(app, 'Winnipeg')},

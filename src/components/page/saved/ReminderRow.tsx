@@ -84,7 +84,7 @@ export function ReminderRow({reminder}: Props) {
           />
         }
         leadingLabel={weeklyTime}
-        subtitle={joinDefined([stateText, formatLanguages(target?.schedule ?? service), audienceText], ' · ')}
+        subtitle={subtitle}
         note={occurrence && describeOccurrence(occurrence, timeContext).deviceTime}
         warning={target ? undefined : 'Service no longer listed'}
         accessory={<ReminderControl reminder={reminder} serviceName={serviceName} />}
