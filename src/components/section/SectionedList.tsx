@@ -1,5 +1,5 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useMemo, useRef, type ReactElement} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, type ReactElement} from 'react';
 import {SectionHeader} from './SectionHeader';
 
 export interface Section<Item> {
@@ -14,8 +14,8 @@ interface Props<Item> {
   /** Returns a key that is unique within a section. */
   getItemKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
-  /** The list returns to its top when this changes. */
-  scrollResetKey?: string;
+  /** Identifies the content. A change starts a new list, scrolled to its top. */
+  contentKey?: string;
   header?: ReactElement;
   footer?: ReactElement;
 }
@@ -27,11 +27,8 @@ function listEntries<Item>(section: Section<Item>): Entry<Item>[] {
 }
 
 /** A virtualized list of rows under section headers. */
-export function SectionedList<Item>({sections, getItemKey, renderItem, scrollResetKey, header, footer}: Props<Item>) {
-  const listRef = useRef<FlashListRef<Entry<Item>>>(null);
+export function SectionedList<Item>({sections, getItemKey, renderItem, contentKey, header, footer}: Props<Item>) {
   const entries = useMemo(() => sections.flatMap(listEntries), [sections]);
-
-  useEffect(() => listRef.current?.scrollToTop({animated: false}), [scrollResetKey]);
 
   const getEntryKey = (entry: Entry<Item>) =>
     entry.type === 'item' ? `${entry.section.title}/${getItemKey(entry.item)}` : entry.section.title;
@@ -45,7 +42,8 @@ export function SectionedList<Item>({sections, getItemKey, renderItem, scrollRes
 
   return (
     <FlashList
-      ref={listRef}
+      // FlashList throws when a row's layout event, or an interrupted render, meets a list that has since shrunk.
+      key={contentKey}
       data={entries}
       keyExtractor={getEntryKey}
       getItemType={entry => entry.type}

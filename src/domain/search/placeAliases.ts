@@ -35,9 +35,12 @@ const COUNTRY_ALIASES: Readonly<Record<string, string>> = {
 
 /** Other names of regions and cities, by country code and base key. */
 const LOCAL_ALIASES: Readonly<Record<string, string>> = {
+  'AT/vienna': 'Wien',
   'AU/newsouthwales': 'NSW',
   'AU/queensland': 'QLD',
   'CA/britishcolumbia': 'BC',
+  'DE/cologne': 'Köln',
+  'DE/munich': 'München',
   'GB/england': 'Inglatera',
   'IT/milan': 'Milano',
   'IT/rome': 'Roma',
@@ -52,7 +55,7 @@ const LOCAL_ALIASES: Readonly<Record<string, string>> = {
   'PH/generaltrias': 'GenTri',
   'PH/launion': 'Elyu',
   'PH/manila': 'Maynila, MNL',
-  'PH/metromanila': 'NCR, National Capital Region, Kalakhang Maynila',
+  'PH/metromanila': 'Metro Manila, NCR, National Capital Region, Kalakhang Maynila',
   'PH/mountain': 'Mt. Province',
   'PH/occidentalmindoro': 'Mindoro Occidental',
   'PH/orientalmindoro': 'Mindoro Oriental',

@@ -5,6 +5,7 @@ import {findNearestIndexes} from '../geo/findNearestIndexes';
 import {getDistanceKm} from '../geo/getDistanceKm';
 import type {Position} from '../geo/Position';
 import {getIndexedPlace, type SearchIndex} from './buildSearchIndex';
+import {expandRegionCode} from './expandRegionCode';
 import {MATCH_TIER} from './matchNames';
 import type {Place} from './Place';
 import {scoreRecords} from './scoreRecords';
@@ -41,6 +42,14 @@ function selectBestItems<Item>(
   return items;
 }
 
+/** Tests for a region that has the name and all the locales of one of its cities, as Vienna does. */
+function repeatsCity(region: Place, places: readonly Place[]): boolean {
+  return places.some(
+    ({id, name, localeCount}) =>
+      id.startsWith(`${region.id}/`) && name === region.name && localeCount === region.localeCount,
+  );
+}
+
 function orderPlaces(index: SearchIndex, recordIndexes: number[], origin: Position | undefined): Place[] {
   const places = recordIndexes.flatMap(recordIndex => getIndexedPlace(index, recordIndex)?.place ?? []);
   return sortByNumber(places, place => (origin ? getDistanceKm(origin, place.center) : -place.localeCount));
@@ -58,9 +67,15 @@ export function searchDirectory(
   }
 
   const index = directory.getSearchIndex();
+  const scores = scoreRecords(index, tokens);
+  const expandedQuery = scores.size === 0 ? expandRegionCode(query) : undefined;
+  if (expandedQuery !== undefined) {
+    return searchDirectory(directory, expandedQuery, origin);
+  }
+
   const localeGroups: TieGroups = new Map();
   const placeGroups: TieGroups = new Map();
-  scoreRecords(index, tokens).forEach((score, recordIndex) => {
+  scores.forEach((score, recordIndex) => {
     const groups = recordIndex < index.localeCount ? localeGroups : placeGroups;
     const group = groups.get(score);
     if (group) {
@@ -76,8 +91,9 @@ export function searchDirectory(
   const localeIndexes = selectBestItems(localeGroups, MAX_LOCALE_COUNT, (ties, count) =>
     origin ? findNearestIndexes(directory, origin, count, new Set(ties)) : ties,
   );
+  const places = selectBestItems(listedPlaceGroups, MAX_PLACE_COUNT, ties => orderPlaces(index, ties, origin));
   return {
-    places: selectBestItems(listedPlaceGroups, MAX_PLACE_COUNT, ties => orderPlaces(index, ties, origin)),
+    places: places.filter(place => place.kind !== 'region' || !repeatsCity(place, places)),
     locales: localeIndexes.map(localeIndex => directory.getLocale(localeIndex)),
     totalLocaleCount: [...localeGroups.values()].reduce((count, group) => count + group.length, 0),
   };

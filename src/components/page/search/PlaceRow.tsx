@@ -26,7 +26,7 @@ function formatPlaceArea({kind, name, region, countryName}: Place): string | und
     case 'city':
       return joinDefined([region !== name && region, countryName], ', ');
     case 'region':
-      return `Region, ${countryName}`;
+      return `Region · ${countryName}`;
     case 'country':
       return undefined;
   }

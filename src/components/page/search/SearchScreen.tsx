@@ -46,7 +46,7 @@ export function SearchScreen({route, navigation}: StackScreenProps<'Search'>) {
           sections={sections}
           getItemKey={item => item.id}
           renderItem={renderItem}
-          scrollResetKey={query}
+          contentKey={query}
           footer={<ScreenFooter />}
         />
       ) : (
