@@ -37,7 +37,7 @@ textarea {
 }
 
 /* A phone detaches inactive tabs. The browser only stacks them behind the active one, where they still take focus. */
-[aria-hidden='true'][class*='r-zIndex'] {
+[style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }
 

@@ -34,6 +34,33 @@ test('keeps the scroll position across a theme change', async ({app, page}) => {
   await expect(app.getLocaleRows().last()).toBeInViewport();
 });
 
+test('keeps up with fast typing in Search', async ({app, page}) => {
+  const errors = [];
+  page.on('pageerror', error => errors.push(error));
+  await app.installApp();
+  await app.enterSearch('');
+
+  await page.getByTestId('search-input').pressSequentially('san jose batangas', {delay: 40});
+
+  await expect(app.getLocaleRows()).toHaveCount(1);
+  expect(errors).toEqual([]);
+});
+
+test('keeps one row swiped open at a time', async ({app, page}) => {
+  await app.installApp();
+  await app.saveRecords(['', '']);
+  await app.openSavedList('Favorites');
+  const deleteButtons = page.getByRole('button', {name: /^Delete/});
+  await app.swipeLeft(app.getLocaleRows().first());
+  await deleteButtons.waitFor();
+
+  await app.swipeLeft(app.getLocaleRows().last());
+
+  await expect
+    .poll(() => deleteButtons.evaluateAll(buttons => buttons.map(button => button.ariaLabel)))
+    .toEqual(['Delete Malaya Heights']);
+});
+
 test('deletes a favorite with a swipe', async ({app}) => {
   await app.installApp();
   await app.findNearby();

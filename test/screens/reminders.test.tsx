@@ -48,7 +48,7 @@ describe('Reminder Editor', () => {
 
     await addReminder(MABINI);
 
-    expect(screen.getByText('Couldn’t update the reminder')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t save this change')).toBeOnTheScreen();
   });
 
   it('adds a reminder for a second service', async () => {

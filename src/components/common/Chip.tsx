@@ -53,7 +53,8 @@ const Target = styled(Touchable)`
 
 const Pill = styled(Row)<{$isSelected: boolean}>`
   min-height: ${SIZES.chip}px;
-  padding: 4px 14px;
+  padding: 4px 12px;
+  border: 1px solid ${({theme, $isSelected}) => ($isSelected ? theme.colors.accent : theme.colors.surfaceBorder)};
   border-radius: ${SIZES.touchTarget}px;
   background-color: ${({theme, $isSelected}) => ($isSelected ? theme.colors.accent : theme.colors.surfaceVariant)};
 `;

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {useReduceMotion} from '../../hooks/accessibility/useReduceMotion';
 import {useAnimatedNumber} from '../../hooks/animation/useAnimatedNumber';
-import {INSETS, RADII} from '../../theme/metrics';
+import {INSETS, RADII, SIZES} from '../../theme/metrics';
 import {Column, Row} from '../common/flexLayouts';
 import {IconButton} from '../common/IconButton';
 import {ThemedText} from '../common/ThemedText';
@@ -82,7 +82,7 @@ const Scrim = styled.KeyboardAvoidingView`
 
 const DismissArea = styled.View<{$topInset: number}>`
   flex: 1;
-  min-height: ${({$topInset}) => $topInset + INSETS.control}px;
+  min-height: ${({$topInset}) => $topInset + SIZES.touchTarget}px;
 `;
 
 const Panel = styled(Animated.View)`
@@ -100,4 +100,5 @@ const Header = styled(Row)`
 
 const Title = styled(ThemedText)`
   flex: 1;
+  padding: 8px 0;
 `;

@@ -7,7 +7,7 @@ export const NEARBY_STATES: ScreenState[] = [
     isMain: true,
     reachState: app => app.openTab('nearby'),
   },
-  {name: 'nearby', expectedText: 'more within 50 km', isMain: true, reachState: app => app.findNearby()},
+  {name: 'nearby', expectedText: 'Next 19 nearest', isMain: true, reachState: app => app.findNearby()},
   {
     name: 'nearby-locating',
     expectedText: 'Finding your location',

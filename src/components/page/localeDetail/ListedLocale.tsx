@@ -31,7 +31,7 @@ export function ListedLocale({locale, onBack}: Props) {
         <LocaleHeading locale={locale} distanceText={summary.distance?.text} />
         <NextServiceCard locale={locale} summary={summary} />
         <LocaleActions locale={locale} />
-        <ConfirmTimesNotice sourceUrl={locale.sourceUrl} />
+        <ConfirmTimesNotice locale={locale} />
         <WeeklySchedule locale={locale} nextSchedule={summary.nextService?.schedule} />
         <ScreenFooter />
       </ScrollView>

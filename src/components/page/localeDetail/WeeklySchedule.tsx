@@ -11,7 +11,6 @@ import {getLocalTime} from '../../../domain/time/timezoneRules';
 import {useTimeContext} from '../../../hooks/dataset/useTimeContext';
 import {SectionHeader} from '../../section/SectionHeader';
 import {CalendarProblemModal} from './CalendarProblemModal';
-import {EmptySchedule} from './EmptySchedule';
 import {ScheduleRow} from './ScheduleRow';
 import {useAddToCalendar} from './useAddToCalendar';
 
@@ -26,10 +25,6 @@ export function WeeklySchedule({locale, nextSchedule}: Props) {
   const calendar = useAddToCalendar(locale);
   const {nowMs, timezoneRules} = timeContext;
   const currentDayOfWeek = getDayOfWeek(getLocalTime(nowMs, locale.timezone, timezoneRules).epochDay);
-
-  if (locale.schedules.length === 0) {
-    return <EmptySchedule />;
-  }
 
   const formatDayTitle = (dayOfWeek: number) => {
     const isToday = dayOfWeek === currentDayOfWeek && isOnDeviceDate(locale.timezone, timeContext);

@@ -9,7 +9,7 @@ import {useAppDispatch, useAppSelector} from '../../../hooks/redux/reduxHooks';
 import {selectCurrentPosition} from '../../../provider/redux/slices/locationSlice';
 import {locateDevice} from '../../../provider/redux/thunks/locationThunks';
 
-const OPENING_RADIUS_KM = 25;
+const OPENING_RADIUS_KM = 14;
 /** Close enough for pins to be drawn singly. */
 const LOCATE_RADIUS_KM = 1.3;
 /** A new fix that is closer than this to the one on screen does not interrupt the user with a second move. */

@@ -1,7 +1,9 @@
 import styled from 'styled-components/native';
 import {useDirectory} from '../../../hooks/dataset/useDirectory';
 import {useSheet} from '../../../hooks/modal/useSheet';
-import {Chip, ChipScroller, ChoiceChip} from '../../common/Chip';
+import {INSETS} from '../../../theme/metrics';
+import {Chip, ChoiceChip} from '../../common/Chip';
+import {WrappingRow} from '../../common/flexLayouts';
 import {OptionModal} from '../../modal/OptionModal';
 import type {FilterSelection} from './filterSelection';
 
@@ -18,12 +20,11 @@ export function FilterChips({selection, onChange}: Props) {
   const languageLabel = selection.language ?? ANY_LANGUAGE_LABEL;
 
   return (
-    <Container>
-      <ChipScroller>
+    <>
+      <Container $gap={8}>
         <Chip
-          label={languageLabel}
+          label={selection.language ?? 'Language'}
           aria-label={`Service language: ${languageLabel}`}
-          icon="translate"
           trailingIcon="chevron-down"
           isSelected={selection.language !== undefined}
           onPress={openSheet}
@@ -38,7 +39,7 @@ export function FilterChips({selection, onChange}: Props) {
           isSelected={selection.period === 'week'}
           onPress={() => onChange({...selection, period: 'week'})}
         />
-      </ChipScroller>
+      </Container>
       <OptionModal
         title="Service language"
         options={[undefined, ...languages].map(value => ({value, label: value ?? ANY_LANGUAGE_LABEL}))}
@@ -46,10 +47,10 @@ export function FilterChips({selection, onChange}: Props) {
         onChange={language => onChange({...selection, language})}
         {...sheetProps}
       />
-    </Container>
+    </>
   );
 }
 
-const Container = styled.View`
-  margin: -4px 0 8px;
+const Container = styled(WrappingRow)`
+  margin: -4px 4px 8px ${INSETS.control}px;
 `;

@@ -1,5 +1,5 @@
 import {ScrollView} from 'react-native';
-import {NEARBY_RADIUS_KM, type NearbyResult} from '../../../domain/geo/findNearbyLocales';
+import {MAX_NEARBY_COUNT, NEARBY_RADIUS_KM, type NearbyResult} from '../../../domain/geo/findNearbyLocales';
 import {formatRadius} from '../../../domain/geo/formatDistance';
 import {hasConstraints, type ServiceFilter} from '../../../domain/schedule/serviceFilter';
 import {useAppSelector} from '../../../hooks/redux/reduxHooks';
@@ -29,7 +29,10 @@ export function NearbyList({origin, filter, result: {matches, isWithinRadius}}: 
   const usesMetricSystem = useAppSelector(state => state.device.usesMetricSystem);
   const [nearestMatch, ...otherMatches] = matches;
   const devicePosition = origin.kind === 'device' ? origin.fix.position : undefined;
-  const rangeText = isWithinRadius ? `within ${formatRadius(NEARBY_RADIUS_KM, usesMetricSystem)}` : 'farther away';
+  const listsWholeRadius = isWithinRadius && matches.length < MAX_NEARBY_COUNT;
+  const sectionTitle = listsWholeRadius
+    ? `${otherMatches.length} more within ${formatRadius(NEARBY_RADIUS_KM, usesMetricSystem)}`
+    : `Next ${otherMatches.length} nearest`;
 
   return (
     <ScrollView>
@@ -48,7 +51,7 @@ export function NearbyList({origin, filter, result: {matches, isWithinRadius}}: 
       )}
       {otherMatches.length > 0 && (
         <SectionHeader
-          title={`${otherMatches.length} more ${rangeText}`}
+          title={sectionTitle}
           note={origin.kind === 'device' ? 'Straight-line distance' : `Around ${origin.place.name}`}
         />
       )}

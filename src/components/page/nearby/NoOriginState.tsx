@@ -31,7 +31,7 @@ export function NoOriginState({status, onFindNearby, onSearchCity}: Props) {
       );
     case 'locating':
       return (
-        <LoadingRows title="Finding your location…" message="Offline, this can take up to a minute.">
+        <LoadingRows title="Finding your location…" message="With no signal, this can take a minute.">
           {citySearchButton}
         </LoadingRows>
       );

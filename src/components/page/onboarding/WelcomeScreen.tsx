@@ -1,4 +1,3 @@
-import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {useSetting} from '../../../hooks/settings/useSetting';
@@ -16,7 +15,7 @@ export function WelcomeScreen() {
   return (
     <FlexColumn>
       <StatusBarBackground style={{height: top}} />
-      <ScrollView bounces={false}>
+      <Content>
         <WelcomeArtwork />
         <OnboardingContent
           title="Welcome to Dalo"
@@ -24,13 +23,19 @@ export function WelcomeScreen() {
         >
           <Disclaimer />
         </OnboardingContent>
-      </ScrollView>
-      <ScreenFooter>
-        <Button label="I understand" testID="accept-notice" onPress={() => setOnboardingStep('location')} />
-      </ScreenFooter>
+        <FlexColumn />
+        <ScreenFooter>
+          <Button label="I understand" testID="accept-notice" onPress={() => setOnboardingStep('location')} />
+        </ScreenFooter>
+      </Content>
     </FlexColumn>
   );
 }
+
+/** The button scrolls with the notice, so on a small screen it cannot be pressed before the notice has been seen. */
+const Content = styled.ScrollView.attrs({bounces: false, contentContainerStyle: {flexGrow: 1}})`
+  flex: 1;
+`;
 
 const StatusBarBackground = styled.View`
   background-color: ${({theme}) => theme.colors.heroBackground};

@@ -4,7 +4,6 @@ import {getScheduleId} from '../../../domain/dataset/getScheduleId';
 import {describeFireTime} from '../../../domain/reminder/describeFireTime';
 import {LEAD_TIME_LABELS} from '../../../domain/reminder/reminderRules';
 import {LEAD_MINUTES_OPTIONS} from '../../../domain/saved/savedRecords';
-import {sortSchedules} from '../../../domain/schedule/weeklyOrder';
 import {formatTimezoneName} from '../../../domain/time/timeFormats';
 import {useTimeContext} from '../../../hooks/dataset/useTimeContext';
 import {INSETS} from '../../../theme/metrics';
@@ -48,7 +47,7 @@ export function ReminderForm(props: ReminderFormOptions) {
         </LeadTimeSection>
         <SectionHeader title="Service" />
         <View role="radiogroup" aria-label="Service">
-          {sortSchedules(locale.schedules).map(schedule => (
+          {form.schedules.map(schedule => (
             <ServiceOption
               key={getScheduleId(locale.id, schedule)}
               schedule={schedule}

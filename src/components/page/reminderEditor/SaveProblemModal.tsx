@@ -24,7 +24,7 @@ export function SaveProblemModal({problem, ...sheetProps}: Props) {
       closeLabel: 'OK',
     },
     failed: {
-      title: 'Couldn’t update the reminder',
+      title: 'Couldn’t save this change',
       message: 'Check that your phone has free storage, then try again.',
       closeLabel: 'OK',
     },

@@ -4,6 +4,7 @@ import {getScheduleId} from '../../../domain/dataset/getScheduleId';
 import {findReplacementSchedule} from '../../../domain/reminder/findReplacementSchedule';
 import {createReminder} from '../../../domain/reminder/reminderRules';
 import type {LeadMinutes} from '../../../domain/saved/savedRecords';
+import {sortSchedules} from '../../../domain/schedule/weeklyOrder';
 import {useSheet} from '../../../hooks/modal/useSheet';
 import {useAppDispatch, useAppSelector} from '../../../hooks/redux/reduxHooks';
 import {useDeleteReminder} from '../../../hooks/saved/useDeleteReminder';
@@ -35,6 +36,8 @@ export function useReminderForm({locale, defaultSchedule, replacedReminderId, on
     ? findReplacementSchedule(schedulesWithoutReminder, replacedReminder.service)
     : locale.schedules.find(findReminder);
   const [schedule, setSchedule] = useState(initialSchedule ?? defaultSchedule);
+  // The list starts on the day of the first selection, which keeps that selection in view.
+  const [firstDayOfWeek] = useState(schedule.dayOfWeek);
   const [chosenLeadMinutes, setLeadMinutes] = useState<LeadMinutes>();
   const [isSaving, setIsSaving] = useState(false);
   const [problem, setProblem] = useState<SaveProblem>('failed');
@@ -67,6 +70,7 @@ export function useReminderForm({locale, defaultSchedule, replacedReminderId, on
   };
 
   return {
+    schedules: sortSchedules(locale.schedules, firstDayOfWeek),
     schedule,
     leadMinutes,
     isSaving,

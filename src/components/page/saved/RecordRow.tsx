@@ -4,6 +4,7 @@ import type {LocaleReference} from '../../../domain/saved/savedRecords';
 import {joinDefined} from '../../../domain/text/joinDefined';
 import {useDirectory} from '../../../hooks/dataset/useDirectory';
 import {useOpenLocale} from '../../../hooks/navigation/useOpenLocale';
+import {INSETS} from '../../../theme/metrics';
 import {Row} from '../../common/flexLayouts';
 import {Tag} from '../../common/Tag';
 import {ThemedText} from '../../common/ThemedText';
@@ -60,6 +61,7 @@ const WrappingListRow = styled(ListRow)`
 
 const Body = styled(TouchableRowBody)`
   flex: 1 0 72%;
+  padding-right: ${({$hasAccessory}) => ($hasAccessory ? 8 : INSETS.text)}px;
 `;
 
 const TagLine = styled(Row)`

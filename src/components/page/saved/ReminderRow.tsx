@@ -62,6 +62,7 @@ export function ReminderRow({reminder}: Props) {
   const {service} = reminder;
 
   const occurrence = target && getNextServiceOccurrence(target.schedule, target.locale.timezone, nowMs, timezoneRules);
+  const deviceTime = occurrence && describeOccurrence(occurrence, timeContext).deviceTime;
   const subtitle = target
     ? `${formatReminderState(reminder)} · ${formatLanguagesAndAudience(target.schedule)}`
     : `Stopped · ${formatLanguages(service)}`;
@@ -85,7 +86,7 @@ export function ReminderRow({reminder}: Props) {
         }
         leadingLabel={weeklyTime}
         subtitle={subtitle}
-        note={occurrence && describeOccurrence(occurrence, timeContext).deviceTime}
+        note={deviceTime && `Starts ${formatStartTime(service, uses24HourClock)} ${deviceTime}`}
         warning={target ? undefined : 'Service no longer listed'}
         accessory={<ReminderControl reminder={reminder} serviceName={serviceName} />}
       />

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import styled from 'styled-components/native';
 import {formatCount} from '../../../domain/text/formatCount';
 import {useAppSelector} from '../../../hooks/redux/reduxHooks';
@@ -9,6 +9,7 @@ import {SegmentedControl, type Option} from '../../common/SegmentedControl';
 import {ScreenContainer} from '../../layout/ScreenContainer';
 import {ScreenHeader} from '../../layout/ScreenHeader';
 import {FavoriteList} from './FavoriteList';
+import {OpenRowContext} from './OpenRowContext';
 import {ReminderList} from './ReminderList';
 import {VisitList} from './VisitList';
 
@@ -22,6 +23,7 @@ const LIST_OPTIONS: Option<ListName>[] = [
 
 export function SavedScreen() {
   const [listName, setListName] = useState<ListName>('favorites');
+  const closeOpenRowRef = useRef<() => void>(undefined);
   const orphanedCount = useAppSelector(selectRemindersByStatus).orphaned.length;
 
   return (
@@ -37,9 +39,11 @@ export function SavedScreen() {
           action={{label: 'Review', onPress: () => setListName('reminders')}}
         />
       )}
-      {listName === 'favorites' && <FavoriteList />}
-      {listName === 'visits' && <VisitList />}
-      {listName === 'reminders' && <ReminderList />}
+      <OpenRowContext value={closeOpenRowRef}>
+        {listName === 'favorites' && <FavoriteList />}
+        {listName === 'visits' && <VisitList />}
+        {listName === 'reminders' && <ReminderList />}
+      </OpenRowContext>
     </ScreenContainer>
   );
 }

@@ -1,10 +1,12 @@
-import {useState, type ReactNode} from 'react';
+import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import styled from 'styled-components/native';
+import {useRequiredContext} from '../../../hooks/context/useRequiredContext';
 import {Icon} from '../../common/Icon';
 import {ThemedText} from '../../common/ThemedText';
 import {SwipeActionContext, Touchable, type SwipeActionProps} from '../../common/Touchable';
+import {OpenRowContext} from './OpenRowContext';
 
 export const SWIPE_HINT = 'Swipe left to delete';
 
@@ -20,6 +22,17 @@ interface Props {
 /** Give it the record's id as its key: FlashList recycles rows, and would pass an open row on to another record. */
 export function SwipeToDeleteRow({name, onDelete, children}: Props) {
   const [isOpen, setIsOpen] = useState(false);
+  const rowRef = useRef<SwipeableMethods>(null);
+  const closeRow = useCallback(() => rowRef.current?.close(), []);
+  const closeOpenRowRef = useRequiredContext(OpenRowContext, 'OpenRowContext');
+
+  const handleWillOpen = () => {
+    if (closeOpenRowRef.current !== closeRow) {
+      closeOpenRowRef.current?.();
+    }
+    closeOpenRowRef.current = closeRow;
+    setIsOpen(true);
+  };
 
   const swipeActionProps: SwipeActionProps = {
     accessibilityActions: [DELETE_ACTION],
@@ -40,12 +53,14 @@ export function SwipeToDeleteRow({name, onDelete, children}: Props) {
   return (
     <SwipeActionContext value={swipeActionProps}>
       <ReanimatedSwipeable
+        ref={rowRef}
         overshootRight={false}
         renderRightActions={renderDeleteButton}
-        onSwipeableWillOpen={() => setIsOpen(true)}
+        onSwipeableWillOpen={handleWillOpen}
         onSwipeableWillClose={() => setIsOpen(false)}
       >
-        <OpaqueBackground>{children}</OpaqueBackground>
+        {/* A tap on an open row only closes it. */}
+        <OpaqueBackground pointerEvents={isOpen ? 'box-only' : 'auto'}>{children}</OpaqueBackground>
       </ReanimatedSwipeable>
     </SwipeActionContext>
   );

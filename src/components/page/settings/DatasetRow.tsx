@@ -44,6 +44,7 @@ export function DatasetRow() {
       <RefreshButton
         label="Refresh data"
         icon="refresh"
+        variant="outlined"
         isBusy={isRefreshing}
         onPress={() => void refreshWithToast()}
       />
