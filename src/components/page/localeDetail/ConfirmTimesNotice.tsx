@@ -4,7 +4,7 @@ import {useServices} from '../../../hooks/services/useServices';
 import {InsetNotice} from '../../common/Notice';
 import {runWithErrorToast} from '../../layout/toasts';
 
-const NO_SCHEDULE_NOTICE = 'This locale’s times aren’t published. Please confirm with the locale before attending.';
+const NO_SCHEDULE_NOTICE = 'Times aren’t published. Please ask the locale before attending.';
 
 interface Props {
   locale: Locale;
