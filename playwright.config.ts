@@ -6,6 +6,7 @@ const PORT = 5199;
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
+  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: {timeout: 20_000},
   reporter: 'list',
