@@ -1,6 +1,6 @@
 import type {Dataset} from '../../domain/dataset/datasetSchema';
 import type {LocaleDirectory} from '../../domain/dataset/LocaleDirectory';
-import type {StorageProvider} from '../../services/KeyValueStore';
+import type {KeyValueStore, StorageProvider} from '../../services/KeyValueStore';
 import {DATASET_SLOT_STORES, DATASET_STATE_KEYS, DATASET_STATE_STORE, type DatasetSlot} from '../storageKeys';
 import {isSlotComplete, readDatasetSlot} from './readDatasetSlot';
 import {writeDatasetSlot, type DatasetRelease} from './writeDatasetSlot';
@@ -19,6 +19,7 @@ export interface DatasetStorage {
 
 interface ActiveDataset {
   slot: DatasetSlot;
+  store: KeyValueStore;
   directory: LocaleDirectory;
 }
 
@@ -26,8 +27,9 @@ const getOtherSlot = (slot: DatasetSlot): DatasetSlot => (slot === 'a' ? 'b' : '
 
 function openSlot(storage: StorageProvider, slot: DatasetSlot): ActiveDataset | undefined {
   try {
-    const directory = readDatasetSlot(storage.openStore(DATASET_SLOT_STORES[slot]));
-    return directory && {slot, directory};
+    const store = storage.openStore(DATASET_SLOT_STORES[slot]);
+    const directory = readDatasetSlot(store);
+    return directory && {slot, store, directory};
   } catch (error) {
     console.warn(`Dataset slot "${slot}" is unreadable`, error);
     return undefined;
@@ -42,11 +44,8 @@ export function openDatasetStorage(storage: StorageProvider): DatasetStorage {
   return {
     getDirectory: () => active?.directory,
 
-    getIntactDirectory() {
-      const isIntact =
-        active?.slot === getLatestSlot() && isSlotComplete(storage.openStore(DATASET_SLOT_STORES[active.slot]));
-      return isIntact ? active?.directory : undefined;
-    },
+    getIntactDirectory: () =>
+      active?.slot === getLatestSlot() && isSlotComplete(active.store) ? active.directory : undefined,
 
     async replaceDataset(dataset, release) {
       const slot = active ? getOtherSlot(active.slot) : getLatestSlot();
