@@ -6,6 +6,7 @@ import {
   UNSPECIFIED_LANGUAGE,
   type ServiceSchedule,
 } from '../../src/domain/dataset/datasetSchema';
+import {WEEKEND_DAYS} from '../../src/domain/schedule/weeklyOrder';
 import type {BuildLog} from './BuildLog';
 import {createLabelSchema} from './cells/createLabelSchema';
 import {createStartTimeSchema} from './cells/createStartTimeSchema';
@@ -23,7 +24,6 @@ export const SERVICES_FORMAT: TableFormat = {
   aliases: {dayOfWeek: 'day', duration: 'durationMin', language2: 'secondLanguage'},
 };
 
-const WEEKEND_DAYS = [0, 6];
 /** A smaller value is probably a number of hours. */
 const MIN_DURATION_MIN = 10;
 const USUAL_START_TIMES = {min: '04:00', max: '22:00'};

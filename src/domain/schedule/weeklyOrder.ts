@@ -5,6 +5,8 @@ import {DAYS_PER_WEEK, MINUTES_PER_DAY} from '../time/timeUnits';
 /** Starting on Monday lists the midweek services first and keeps Saturday beside Sunday. */
 const MONDAY = 1;
 
+export const WEEKEND_DAYS = [6, 0];
+
 export type WeeklyStart = Pick<ServiceSchedule, 'dayOfWeek' | 'startTime'>;
 
 export interface ScheduleDay {

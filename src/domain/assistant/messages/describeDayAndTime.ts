@@ -1,8 +1,9 @@
 import {formatMonthAndDay, type LanguageCode} from '../../schedule/scheduleLabels';
+import {WEEKEND_DAYS} from '../../schedule/weeklyOrder';
 import {getDayOfWeek} from '../../time/localTime';
 import {formatClockTime} from '../../time/timeFormats';
 import type {DayConstraint, DayOffset, DayPeriod, ServiceConstraints, TimeRelation} from '../AssistantQuery';
-import {MIDWEEK_DAYS, WEEKEND_DAYS} from '../vocabulary/constraintPhrases';
+import {MIDWEEK_DAYS} from '../vocabulary/constraintPhrases';
 
 /** The wording of day and time constraints in one language. */
 export interface DayAndTimeWording {

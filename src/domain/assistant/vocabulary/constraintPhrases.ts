@@ -1,3 +1,4 @@
+import {WEEKEND_DAYS} from '../../schedule/weeklyOrder';
 import type {DayConstraint, DayPeriod, TimeRelation} from '../AssistantQuery';
 
 /** Stands for every sign language of the dataset. */
@@ -9,7 +10,6 @@ export const LANGUAGE_LABELS: ReadonlyMap<string, string[]> = new Map([
 ]);
 
 export const SUNDAY = 0;
-export const WEEKEND_DAYS = [6, 0];
 export const MIDWEEK_DAYS = [1, 2, 3, 4, 5];
 
 /** By dataset label. Includes languages that may have no service, so that the reply can say so. */
